@@ -1,0 +1,114 @@
+import * as z from 'zod';
+import {defineEndpoints, pageOf} from './endpoint';
+import * as field from './fields';
+
+export const languages = ['en', 'zh'] as const;
+export type Language = (typeof languages)[number];
+
+export const email = field
+  .filledText(254)
+  .toLowerCase()
+  .pipe(z.email('malformed'));
+
+export const user = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  hasPassword: z.boolean(),
+  createdAt: z.string(),
+});
+export type User = z.infer<typeof user>;
+
+export const device = z.object({
+  id: z.string(),
+  name: z.string(),
+  current: z.boolean(),
+  createdAt: z.string(),
+  lastUsedAt: z.string(),
+});
+export type Device = z.infer<typeof device>;
+
+export const accountEndpoints = defineEndpoints({
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server is up, and whether it can mail sign-in codes',
+    access: 'public',
+    reply: z.object({
+      status: z.literal('ok'),
+      mail: z.boolean(),
+      now: z.string(),
+    }),
+  },
+  requestCode: {
+    method: 'POST',
+    path: '/auth/codes',
+    summary: 'Mail a sign-in code',
+    access: 'public',
+    status: 202,
+    body: z.object({email, language: z.enum(languages).optional()}),
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/sessions',
+    summary: 'Sign in with a code or a password',
+    access: 'public',
+    status: 201,
+    body: z.object({
+      email,
+      code: z.string().optional(),
+      password: z.string().optional(),
+      deviceName: field.name.optional(),
+    }),
+    reply: z.object({token: z.string(), user}),
+  },
+  signOut: {
+    method: 'DELETE',
+    path: '/auth/sessions/current',
+    summary: 'Sign this device out',
+    access: 'user',
+    status: 204,
+  },
+  listDevices: {
+    method: 'GET',
+    path: '/auth/sessions',
+    summary: 'List the signed-in devices',
+    access: 'user',
+    reply: pageOf(device),
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/auth/sessions/:id',
+    summary: 'Sign another device out',
+    access: 'user',
+    status: 204,
+  },
+  readMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'Read the signed-in user',
+    access: 'user',
+    reply: user,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the name or the language of mails',
+    access: 'user',
+    body: z
+      .object({displayName: field.name, language: z.enum(languages)})
+      .partial(),
+    reply: user,
+  },
+  setPassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Set or change the password',
+    access: 'user',
+    status: 204,
+    body: z.object({
+      password: z.string(),
+      currentPassword: z.string().optional(),
+    }),
+  },
+});
