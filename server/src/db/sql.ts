@@ -1,0 +1,47 @@
+import {createHash} from 'node:crypto';
+import type {Pool, PoolClient, QueryResultRow} from 'pg';
+
+export type Db = Pool | PoolClient;
+
+export const nilId = '00000000-0000-0000-0000-000000000000';
+
+/** A statement that each connection prepares once. Call it with its `$n` values. */
+export function statement<Row extends QueryResultRow = QueryResultRow>(
+  text: string,
+) {
+  const name = createHash('sha1').update(text).digest('base64url');
+  return async (db: Db, ...values: unknown[]): Promise<Row[]> =>
+    (await db.query<Row>({name, text, values})).rows;
+}
+
+async function within<Result>(
+  begin: string,
+  pool: Pool,
+  work: (tx: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const tx = await pool.connect();
+  try {
+    const [, result] = await Promise.all([tx.query(begin), work(tx)]);
+    await tx.query('COMMIT');
+    tx.release();
+    return result;
+  } catch (error) {
+    await tx.query('ROLLBACK').then(
+      () => tx.release(),
+      () => tx.release(true),
+    );
+    throw error;
+  }
+}
+
+/** The embedded database has one connection: inside `work`, use `tx` and never the pool. */
+export const inTransaction = <Result>(
+  pool: Pool,
+  work: (tx: PoolClient) => Promise<Result>,
+) => within('BEGIN', pool, work);
+
+/** For a reply that takes several reads which must agree. */
+export const inSnapshot = <Result>(
+  pool: Pool,
+  work: (tx: PoolClient) => Promise<Result>,
+) => within('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', pool, work);
