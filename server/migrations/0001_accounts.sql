@@ -18,6 +18,20 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_user ON sessions (user_id);
 
+CREATE TABLE sign_in_codes (
+  email text PRIMARY KEY,
+  salt bytea NOT NULL,
+  code_hash bytea NOT NULL,
+  language text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+-- One row for each limit and whom it counts. Each use is the moment at which it stops counting.
+CREATE TABLE throttles (
+  key text COLLATE "C" PRIMARY KEY,
+  uses timestamptz[] NOT NULL
+);
+
 CREATE TABLE stalls (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users,
@@ -46,6 +60,7 @@ CREATE TABLE members (
   invite_email text NOT NULL,
   roles text[] NOT NULL,
   status text NOT NULL CHECK (status IN ('invited', 'active', 'removed')),
+  mailed boolean NOT NULL DEFAULT false,
   request_hash text NOT NULL,
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz NOT NULL,
@@ -54,3 +69,6 @@ CREATE TABLE members (
   PRIMARY KEY (stall_id, id)
 );
 CREATE UNIQUE INDEX members_active ON members (stall_id, user_id) WHERE status = 'active';
+CREATE UNIQUE INDEX members_once ON members (stall_id, invite_email) WHERE status <> 'removed';
+-- The one look-up across stalls: a user's own stalls and invites.
+CREATE INDEX members_by_email ON members (invite_email, status);

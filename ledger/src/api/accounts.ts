@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {defineEndpoints, pageOf} from './endpoint';
+import {defineEndpoints, pageOf, pageQuery} from './endpoint';
 import * as field from './fields';
 
 export const languages = ['en', 'zh'] as const;
@@ -9,6 +9,24 @@ export const email = field
   .filledText(254)
   .toLowerCase()
   .pipe(z.email('malformed'));
+
+export const codeRules = {digits: 6, lifeMinutes: 10, resendSeconds: 60};
+
+/** Taken exactly as typed, outer spaces included. */
+const secret = z
+  .string({error: ({input}) => (input == null ? 'required' : 'malformed')})
+  .max(1_000, {error: 'too_long', abort: true})
+  .refine(value => field.text(1_000).safeParse(value).success, {
+    error: 'bad_text',
+    abort: true,
+  });
+
+export const newPassword = secret
+  .refine(value => {
+    const chars = [...value].length;
+    return chars >= 8 && chars <= 128;
+  }, 'password_length')
+  .meta({minLength: 8, maxLength: 128});
 
 export const user = z.object({
   id: z.string(),
@@ -54,12 +72,18 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Sign in with a code or a password',
     access: 'public',
     status: 201,
-    body: z.object({
-      email,
-      code: z.string().optional(),
-      password: z.string().optional(),
-      deviceName: field.name.optional(),
-    }),
+    body: z
+      .object({
+        email,
+        code: field.filledText(20).optional(),
+        password: secret.optional(),
+        deviceName: field.name.optional(),
+      })
+      .superRefine(({code, password}, context) => {
+        if (code === undefined && password === undefined) {
+          field.fault(context, ['code'], 'required');
+        }
+      }),
     reply: z.object({token: z.string(), user}),
   },
   signOut: {
@@ -74,6 +98,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/auth/sessions',
     summary: 'List the signed-in devices',
     access: 'user',
+    query: pageQuery,
     reply: pageOf(device),
   },
   signOutDevice: {
@@ -107,8 +132,8 @@ export const accountEndpoints = defineEndpoints({
     access: 'user',
     status: 204,
     body: z.object({
-      password: z.string(),
-      currentPassword: z.string().optional(),
+      password: newPassword,
+      currentPassword: secret.optional(),
     }),
   },
 });

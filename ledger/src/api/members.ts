@@ -12,16 +12,27 @@ export const member = z.object({
   inviteEmail: z.string(),
   roles: z.array(z.enum(roles)),
   status: z.enum(['invited', 'active', 'removed']),
+  /** Whether the invite's mail went out. The invite holds either way. */
+  mailed: z.boolean(),
+  createdAt: z.string(),
 });
 export type Member = z.infer<typeof member>;
 
-const heldRoles = field.list(z.enum(roles), roles.length);
+export const heldRoles = field
+  .list(z.enum(roles), roles.length)
+  .overwrite(held => [...new Set(held)]);
 
 export const memberRequest = z.object({
   id: field.id,
   inviteEmail: email,
   roles: heldRoles,
 });
+export type MemberRequest = z.infer<typeof memberRequest>;
+
+export const memberChange = z
+  .object({roles: heldRoles, status: z.literal('removed')})
+  .partial();
+export type MemberChange = z.infer<typeof memberChange>;
 
 const path = '/stalls/:stallId/members';
 
@@ -29,8 +40,8 @@ export const memberEndpoints = defineEndpoints({
   createMember: {
     method: 'POST',
     path,
-    summary: 'Invite someone by email',
-    access: 'stall.manage',
+    summary: 'Invite someone by email, as an Owner',
+    access: 'member',
     status: 201,
     body: memberRequest,
     reply: member,
@@ -55,7 +66,7 @@ export const memberEndpoints = defineEndpoints({
     path: `${path}/:id`,
     summary: 'Change the roles of a member, or remove them',
     access: 'stall.manage',
-    body: z.object({roles: heldRoles, status: z.literal('removed')}).partial(),
+    body: memberChange,
     reply: member,
   },
 });

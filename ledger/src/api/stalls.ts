@@ -40,9 +40,10 @@ export const stallSettings = stallRequest
     commissionBps: field.bps,
     roundOffCents: field.cents,
     staffAddContacts: z.boolean(),
-    units: field.list(unit, units.length),
+    units: field.list(unit, units.length).overwrite(all => [...new Set(all)]),
   })
   .partial();
+export type StallSettings = z.infer<typeof stallSettings>;
 
 export const stallEndpoints = defineEndpoints({
   listStalls: {

@@ -1,5 +1,8 @@
-import {invalid} from '@steelyard/ledger';
-import type * as z from 'zod';
+import {field, invalid} from '@steelyard/ledger';
+import * as z from 'zod';
+
+/** The sort key of a list in order of creation. */
+export const momentKey = z.tuple([field.moment, field.id]);
 
 /** The sort key of the previous page's last row, or undefined on the first page. */
 export function readCursor<Key>(

@@ -19,3 +19,12 @@ export function found<Row>(row: Row | null | undefined): Row {
   }
   return row;
 }
+
+export const forbidden = (): Refusal =>
+  new Refusal('forbidden', 'You have no role in this stall that allows this.');
+
+export const idReused = (): Refusal =>
+  new Refusal(
+    'id_reused',
+    'This id was already used for something else. Send a new one.',
+  );

@@ -1,0 +1,114 @@
+import {
+  codeRules,
+  email as emailField,
+  invalid,
+  newPassword,
+  parseOrRefuse,
+  Refusal,
+} from '@steelyard/ledger';
+import * as z from 'zod';
+import {inTransaction, statement} from '../db/sql';
+import type {Resources} from '../services';
+import type {Visitor} from './codes';
+import type {Caller} from './identify';
+import {minuteMs, quotas} from './quotas';
+import {hashPassword, matchesPassword} from './scrypt';
+import {endOtherSessions, findSessionByCodeSince} from './sessions';
+import {refund, spend} from './throttle';
+import {findAccount, openAccount, readAccount, type Account} from './users';
+
+type Store = Pick<Resources, 'db' | 'now'>;
+
+const storeHash = statement(
+  'UPDATE users SET password_hash = $2 WHERE id = $1',
+);
+
+async function refuseCommon(password: string): Promise<void> {
+  // Loaded here, since few runs of the server need it.
+  const {dictionary} = await import('@zxcvbn-ts/language-common');
+  const commonest = dictionary['passwords-common']
+    .filter(each => each.length >= 8)
+    .slice(0, 3_000);
+  if (commonest.includes(password.toLowerCase())) {
+    throw invalid('password', 'password_common');
+  }
+}
+
+async function replacePassword(
+  {db}: Store,
+  userId: string,
+  password: string,
+  keptSessionId: string | null,
+): Promise<void> {
+  const hash = await hashPassword(password);
+  await inTransaction(db, async tx => {
+    await storeHash(tx, userId, hash);
+    await endOtherSessions(tx, userId, keptSessionId);
+  });
+}
+
+export const wrongCredentials = (): Refusal =>
+  new Refusal('credentials_wrong', 'The email or the password is wrong.');
+
+/** Gives the account that this password opens. */
+export async function checkPassword(
+  store: Store,
+  {email, network}: Visitor,
+  password: string,
+): Promise<Account> {
+  const tries = [
+    ...quotas.failuresFromNetwork(network),
+    ...quotas.wrongPasswords(email),
+  ];
+  await spend(store, tries);
+  const account = await findAccount(store.db, email);
+  if (!(await matchesPassword(password, account?.passwordHash)) || !account) {
+    throw wrongCredentials();
+  }
+  await refund(store, tries);
+  return account;
+}
+
+export async function changePassword(
+  store: Store,
+  {userId, sessionId}: Caller,
+  network: string,
+  {password, currentPassword}: {password: string; currentPassword?: string},
+): Promise<void> {
+  await refuseCommon(password);
+  const {email, passwordHash} = await readAccount(store.db, userId);
+  if (passwordHash && currentPassword) {
+    await checkPassword(store, {email, network}, currentPassword);
+  } else if (passwordHash) {
+    const since = new Date(
+      store.now().getTime() - codeRules.lifeMinutes * minuteMs,
+    );
+    const [fresh] = await findSessionByCodeSince(store.db, sessionId, since);
+    if (!fresh) {
+      throw new Refusal(
+        'credentials_wrong',
+        'Send currentPassword, or sign in with a code and try again within 10 minutes.',
+      );
+    }
+  }
+  await spend(store, quotas.passwordChanges(userId));
+  await replacePassword(store, userId, password, sessionId);
+}
+
+/** For whoever runs the server: creates or resets an account, and signs its devices out. */
+export async function resetPassword(
+  store: Store,
+  typedEmail: string,
+  password: string,
+): Promise<void> {
+  const {email} = parseOrRefuse(
+    z.object({email: emailField, password: newPassword}),
+    {
+      email: typedEmail,
+      password,
+    },
+  );
+  await refuseCommon(password);
+  const account = await openAccount(store.db, email, store.now());
+  await replacePassword(store, account.id, password, null);
+}
