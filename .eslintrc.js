@@ -20,6 +20,9 @@ module.exports = {
       parser: 'espree',
       parserOptions: {ecmaVersion: 2022, sourceType: 'module'},
     },
-    {files: ['{server,dev,e2e,bench,scripts}/**'], env: {node: true}},
+    {
+      files: ['{server,dev,e2e,bench,scripts,app/scripts}/**'],
+      env: {node: true},
+    },
   ],
 };

@@ -1,0 +1,16 @@
+export {
+  Client,
+  ok,
+  openSession,
+  signInByCode,
+  type Reply,
+  type SignedIn,
+} from './client';
+export {startMailCatcher, type MailCatcher} from './mailCatcher';
+export {scratchDatabase} from './scratchDatabase';
+export {
+  startStandIn,
+  type StandIn,
+  type StandInOptions,
+} from './standIn/standIn';
+export type {FailSwitch} from './standIn/switches';
