@@ -1,0 +1,1 @@
+export {printerDriver} from './driver';
