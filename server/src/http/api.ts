@@ -1,21 +1,19 @@
 import {
   can,
   field,
-  limits,
   parseOrRefuse,
   Refusal,
   type Endpoint,
 } from '@steelyard/ledger';
-import express, {
-  type ErrorRequestHandler,
-  type Request,
-  type Router,
-} from 'express';
+import express, {type Request, type RequestHandler, type Router} from 'express';
 import * as z from 'zod';
 import {identify} from '../auth/identify';
 import {routes} from '../routes';
 import type {Services} from '../services';
-import {problemOf} from './problem';
+import {bodyReader} from './body';
+import {answerFailure} from './failure';
+import {forbidden} from './problem';
+import type {Route} from './route';
 
 const pathIds = z.record(z.string(), field.id);
 
@@ -29,53 +27,57 @@ async function admit(services: Services, {access}: Endpoint, req: Request) {
     access !== 'user' &&
     !(access === 'member' ? caller.roles.length > 0 : can(caller.roles, access))
   ) {
-    throw new Refusal(
-      'forbidden',
-      'You have no role in this stall that allows this.',
-    );
+    throw forbidden();
   }
   return caller;
+}
+
+function serve(services: Services, {endpoint, handle}: Route): RequestHandler {
+  const readBody = bodyReader(endpoint);
+  return async (req, res) => {
+    // In this order, so that no body is read for a caller who is turned away.
+    const caller = await admit(services, endpoint, req);
+    const params = parseOrRefuse(pathIds, req.params);
+    const query = endpoint.query && parseOrRefuse(endpoint.query, req.query);
+    const body = await readBody?.(req, res);
+
+    res.status(endpoint.status ?? 200);
+    if (endpoint.download) {
+      res.type(endpoint.download.mediaType);
+    }
+    const reply = await handle({
+      ...services,
+      caller,
+      params,
+      query,
+      body,
+      req,
+      res,
+    } as never);
+    if (endpoint.reply) {
+      res.json(reply);
+    } else {
+      res.end();
+    }
+  };
 }
 
 /** Everything under `/api/v1`. */
 export function apiRouter(services: Services): Router {
   const router = express.Router();
-  router.use(express.json({limit: limits.bodyBytes}));
-  for (const {endpoint, handle} of routes) {
-    const method = endpoint.method.toLowerCase() as Lowercase<
-      Endpoint['method']
-    >;
-    router[method](endpoint.path, async (req, res) => {
-      const call = {
-        ...services,
-        caller: await admit(services, endpoint, req),
-        params: parseOrRefuse(pathIds, req.params),
-        query: endpoint.query && parseOrRefuse(endpoint.query, req.query),
-        body: endpoint.body && parseOrRefuse(endpoint.body, req.body),
-        req,
-        res: res.status(endpoint.status ?? 200),
-      };
-      const reply = await handle(call as never);
-      if (endpoint.reply) {
-        res.json(reply);
-      } else {
-        res.end();
-      }
-    });
+  router.use((_req, res, next) => {
+    res.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+  for (const each of routes) {
+    const {method, path} = each.endpoint;
+    router[method.toLowerCase() as Lowercase<typeof method>](
+      path,
+      serve(services, each),
+    );
   }
   router.use(() => {
     throw new Refusal('not_found', 'The API has no such call.');
   });
-  const answerError: ErrorRequestHandler = (error, _req, res, _next) => {
-    if (!(error instanceof Refusal)) {
-      services.log.error(error);
-    }
-    const problem = problemOf(
-      error instanceof Refusal
-        ? error
-        : new Refusal('internal', 'The server failed.'),
-    );
-    res.status(problem.status).type('application/problem+json').json(problem);
-  };
-  return router.use(answerError);
+  return router.use(answerFailure(services.log));
 }

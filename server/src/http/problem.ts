@@ -28,3 +28,9 @@ export const idReused = (): Refusal =>
     'id_reused',
     'This id was already used for something else. Send a new one.',
   );
+
+/** For a fault of the request as a whole, which no one field has. */
+export const unreadable = (message: string): Refusal =>
+  new Refusal('invalid', message, {
+    fields: [{path: '', reason: 'malformed', message}],
+  });
