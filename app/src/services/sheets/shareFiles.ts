@@ -23,5 +23,7 @@ export async function shareFiles(files: readonly SharedFile[]): Promise<void> {
     await writeFile(path, Buffer.from(bytes).toString('base64'), 'base64');
     urls.push(encodeURI(`file://${path}`));
   }
-  await Share.open({urls, type: files[0]?.type, failOnCancel: false});
+  // Android offers a list, even of one, only to apps that take several files at once.
+  const what = urls.length === 1 ? {url: urls[0]} : {urls};
+  await Share.open({...what, type: files[0]?.type, failOnCancel: false});
 }
