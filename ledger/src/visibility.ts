@@ -9,10 +9,13 @@ import {can, canSeeBalance, contactGroup, type Role} from './roles';
 /** The role filter: each function gives a row as these roles may see it, or null. */
 type Held = readonly Role[];
 
-export function contactFor(held: Held, contact: Contact): Contact | null {
-  if (contact.kind === 'customer' && !can(held, 'customers.names')) {
-    return null;
-  }
+export const contactFor = (held: Held, contact: Contact): Contact | null =>
+  contact.kind === 'customer' && !can(held, 'customers.names')
+    ? null
+    : ownContactFor(held, contact);
+
+/** As it is shown to whoever added it. */
+export function ownContactFor(held: Held, contact: Contact): Contact {
   const {phone, note, balanceCents, owingSince, lastTradedAt, ...named} =
     contact;
   return {
@@ -51,31 +54,47 @@ export interface Viewer {
 
 /** `ownerAccountIds` are the stall's fund accounts of kind `owner`. */
 export function recordFor(
-  {userId, roles}: Viewer,
+  viewer: Viewer,
   record: AnyRecord,
   ownerAccountIds: readonly string[],
 ): AnyRecord | null {
-  if (!can(roles, recordApi[record.recordKind].readers)) {
+  if (!can(viewer.roles, recordApi[record.recordKind].readers)) {
     return null;
   }
-  if (can(roles, 'accounts.manage')) {
-    return record;
-  }
-  const shows = (id: string | null) =>
-    id !== null && !ownerAccountIds.includes(id);
-  if (record.recordKind === 'settlement') {
-    const lines = record.lines.filter(line => shows(line.accountId));
+  // Entries that move only an owner's money would add up to its statement.
+  const isOwnersAlone =
+    record.recordKind === 'cashEntry' &&
+    record.createdBy !== viewer.userId &&
+    [record.fromAccountId, record.toAccountId].every(
+      id => !id || ownerAccountIds.includes(id),
+    );
+  return isOwnersAlone && !can(viewer.roles, 'accounts.manage')
+    ? null
+    : ownRecordFor(viewer.roles, record, ownerAccountIds);
+}
+
+/** Its author is always answered with a record, but no longer with what others did to it once the role is gone. */
+export function ownRecordFor(
+  held: Held,
+  record: AnyRecord,
+  ownerAccountIds: readonly string[],
+): AnyRecord {
+  if (record.recordKind === 'settlement' && !can(held, 'accounts.manage')) {
+    const lines = record.lines.filter(
+      line => !ownerAccountIds.includes(line.accountId),
+    );
     return {
       ...record,
       lines,
       differenceCents: sum(lines.map(line => line.differenceCents)),
     };
   }
-  // Entries that move only an owner's money would add up to its statement.
-  if (record.recordKind === 'cashEntry' && record.createdBy !== userId) {
-    return shows(record.fromAccountId) || shows(record.toAccountId)
-      ? record
-      : null;
+  if (can(held, recordApi[record.recordKind].readers)) {
+    return record;
   }
-  return record;
+  return 'paidBy' in record
+    ? {...record, paidBy: []}
+    : 'allocations' in record
+      ? {...record, allocations: []}
+      : record;
 }
