@@ -75,8 +75,10 @@ const datesAhead = ({dayStartsAt}: Calendar) =>
   dayStartsAt >= '12:00' ? 1 : 0;
 
 export function dayOf(moment: string, calendar: Calendar): string {
-  const {date, time} = wallClock(moment, calendar.timeZone);
-  const startedYesterday = time < calendar.dayStartsAt ? 1 : 0;
+  const {date} = wallClock(moment, calendar.timeZone);
+  // By the moment, not the time shown: clocks that go back show an hour twice.
+  const start = momentAt(date, calendar.dayStartsAt, calendar.timeZone);
+  const startedYesterday = Date.parse(moment) < Date.parse(start) ? 1 : 0;
   return addDays(date, datesAhead(calendar) - startedYesterday);
 }
 

@@ -87,6 +87,10 @@ export class Refusal extends Error {
   }
 }
 
+export const forbidden = (
+  detail = 'You have no role in this stall that allows this.',
+) => new Refusal('forbidden', detail);
+
 const invalidFields = (fields: Fault[]) =>
   new Refusal(
     'invalid',

@@ -66,6 +66,7 @@ CREATE TABLE truckloads (
 );
 CREATE INDEX truckloads_by_arrival ON truckloads (stall_id, arrived_at, id);
 CREATE INDEX truckloads_by_consignor ON truckloads (stall_id, consignor_id, arrived_at, id);
+CREATE INDEX truckloads_open ON truckloads (stall_id, arrived_at, id) WHERE status = 'open';
 CREATE INDEX truckloads_changed ON truckloads (stall_id, changed_seq);
 
 -- In a key, the nil UUID stands for "none": as `source_id`, the stall's own goods.
@@ -119,6 +120,18 @@ CREATE INDEX records_by_contact ON records (stall_id, contact_id, kind, day, occ
   WHERE contact_id IS NOT NULL;
 CREATE INDEX records_by_truckload ON records (stall_id, truckload_id, kind, day, occurred_at, seq)
   WHERE truckload_id IS NOT NULL;
+CREATE UNIQUE INDEX tickets_by_number ON records (stall_id, ((body -> 'number')::integer), day)
+  WHERE kind = 'ticket';
+CREATE INDEX tickets_by_slip_code ON records (stall_id, (body ->> 'slipCode') COLLATE "C")
+  WHERE kind = 'ticket';
+CREATE INDEX openings_by_subject
+  ON records (stall_id, coalesce(body ->> 'contactId', body ->> 'accountId', body ->> 'productId'))
+  WHERE kind = 'opening';
+-- Receipts against tickets are most of the cash entries; these two find the rest among them.
+CREATE INDEX cash_entries_by_kind ON records (stall_id, (body ->> 'kind'), day, occurred_at, seq)
+  WHERE kind = 'cashEntry' AND body ->> 'kind' <> 'receipt';
+CREATE INDEX cash_entries_by_category ON records (stall_id, (body ->> 'category'), day, occurred_at, seq)
+  WHERE kind = 'cashEntry' AND body ->> 'category' <> 'ticket';
 
 -- A posting or stock move stands at (`at`, `place`). `place` is the `seq` of its
 -- record, but a void at its record's moment takes that record's place, and a
@@ -148,6 +161,8 @@ CREATE TABLE postings (
 );
 CREATE INDEX postings_by_subject ON postings (stall_id, subject_id, day, at, place, seq, n)
   WHERE subject_id IS NOT NULL;
+CREATE INDEX postings_by_truckload ON postings (stall_id, truckload_id, day, at, place, seq, n)
+  WHERE book = 'consignor';
 
 -- A move of reason 'revalue' has no quantity: it is value that went to cost of goods.
 CREATE TABLE stock_moves (

@@ -59,17 +59,17 @@ export const name = filledText(limits.nameChars);
 export const note = maybe(text(limits.noteChars));
 export const reason = filledText(limits.noteChars);
 
-const whole = z.int(orRequired('malformed'));
+const whole = (least: number, most: number) =>
+  z
+    .int(orRequired('malformed'))
+    .min(least, because(least === 1 ? 'not_positive' : 'too_small'))
+    .max(most, because('too_big'));
 
-export const cents = whole.min(0).max(limits.amountCents);
-export const signedCents = whole
-  .min(-limits.amountCents)
-  .max(limits.amountCents);
-export const amountCents = whole
-  .min(1, because('not_positive'))
-  .max(limits.amountCents);
-export const priceCents = whole.min(0).max(limits.unitPriceCents);
-export const bps = whole.min(0).max(10_000);
+export const cents = whole(0, limits.amountCents);
+export const signedCents = whole(-limits.amountCents, limits.amountCents);
+export const amountCents = whole(1, limits.amountCents);
+export const priceCents = whole(0, limits.unitPriceCents);
+export const bps = whole(0, 10_000);
 
 export const qtyOrZero = z
   .string(orRequired('not_a_number'))

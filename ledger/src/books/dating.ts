@@ -1,14 +1,10 @@
 import type {RecordKind} from '../api';
 import {addDays, dayMs, dayOf} from '../days';
 import {limits} from '../limits';
-import {Refusal} from '../refusal';
+import {forbidden, Refusal} from '../refusal';
 import {writePermission} from '../rights';
 import {can, type Permission} from '../roles';
 import {Entry, type Context, type Dated} from './entry';
-
-export const forbidden = (
-  detail = 'You have no role in this stall that allows this.',
-) => new Refusal('forbidden', detail);
 
 export function requirePermission(
   {author}: Context,

@@ -1,8 +1,9 @@
 import type {RequestOf} from '../api';
-import {forbidden, requirePermission} from '../books/dating';
+import {requirePermission} from '../books/dating';
 import {Entry, type Context} from '../books/entry';
 import type {ContactState} from '../books/state';
 import {dayOf} from '../days';
+import {forbidden} from '../refusal';
 import {canAddContact} from '../roles';
 
 /** Contacts, products and accounts move nothing, so no closed day holds them up. */

@@ -1,7 +1,6 @@
 import type {SettlementRequest} from '../api';
 import {expectedOf, postCount, refuseRepeats} from '../books/counts';
 import {
-  forbidden,
   isClosed,
   momentOf,
   requireOpenDay,
@@ -11,7 +10,7 @@ import {
 import {Entry, type Body, type Context} from '../books/entry';
 import {countMoment, dayOf} from '../days';
 import {sum} from '../numbers/money';
-import {invalid, Refusal} from '../refusal';
+import {forbidden, invalid, Refusal} from '../refusal';
 import {writePermission} from '../rights';
 import {can, canSeeBalance} from '../roles';
 

@@ -1,13 +1,13 @@
 import type {StockTransferRequest} from '../api';
 import {bringIn, takeOut} from '../books/costs';
-import {begin, forbidden, requirePermission} from '../books/dating';
+import {begin, requirePermission} from '../books/dating';
 import type {Body, Context, Entry} from '../books/entry';
 import type {LotRef} from '../books/lines';
 import {addTruckload} from '../books/truckloads';
 import {flow} from '../effects';
 import {derivedId} from '../ids';
 import {toMilli, toQty} from '../numbers/decimal';
-import {invalid, Refusal} from '../refusal';
+import {forbidden, invalid, Refusal} from '../refusal';
 import {writePermission} from '../rights';
 import {newContact} from './adding';
 

@@ -1,7 +1,6 @@
 import type {AnyRecord, RecordKind, VoidCommand, VoidRequest} from '../api';
 import {
   dateOf,
-  forbidden,
   requireOpenDay,
   requirePermission,
   requireRecent,
@@ -11,7 +10,7 @@ import type {Position} from '../books/lines';
 import type {VoidTarget} from '../books/state';
 import {amountOf} from '../books/notices';
 import {reverseMove, reversePosting} from '../effects';
-import {Refusal} from '../refusal';
+import {forbidden, Refusal} from '../refusal';
 import {mayVoid, writePermission} from '../rights';
 import {can} from '../roles';
 import {voidItem} from './voidDebts';

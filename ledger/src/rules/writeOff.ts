@@ -1,12 +1,12 @@
 import type {WriteOffRequest} from '../api';
-import {begin, forbidden} from '../books/dating';
+import {begin} from '../books/dating';
 import {addItem, namedTickets, pay} from '../books/debts';
 import type {Body, Context, Entry} from '../books/entry';
 import type {Item} from '../books/state';
 import type {WorkingSet} from '../books/workingSet';
 import {duesOf, writeOffEffects} from '../effects';
 import {formatCents} from '../numbers/decimal';
-import {invalid} from '../refusal';
+import {forbidden, invalid} from '../refusal';
 import {can} from '../roles';
 import {moreThanOwed} from './cashEntry';
 

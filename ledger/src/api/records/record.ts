@@ -42,6 +42,7 @@ export const recordHead = z.object({
   voided: z
     .object({
       id: z.string(),
+      seq: z.int(),
       day: z.string(),
       occurredAt: z.string(),
       createdBy: z.string(),

@@ -1,0 +1,134 @@
+import {post, Refusal, type Context, type Entry} from '@steelyard/ledger';
+import type {PoolClient} from 'pg';
+import {loadNamed, nameTasks, type Locked, type Task} from './load';
+import {lockStalls, posted, type Posted} from './loadSql';
+import {Named} from './named';
+import {findPartner, loadPartner} from './partner';
+import {readReplies} from './replies';
+import {requestHash} from './requestHash';
+import {save} from './save';
+
+/** The thing itself, new (201) or sent again (200), or why it was turned down. */
+export type Outcome = {status: 200 | 201; body: unknown} | Refusal;
+
+export const idReused = () =>
+  new Refusal(
+    'id_reused',
+    'This id was already used for something else. Send it with a new id.',
+  );
+
+/** Whether a request with this id was already taken; refuses one that only shares its id. */
+export function isReplay(
+  earlier: Omit<Posted, 'id'> | undefined,
+  userId: string,
+  hash: string,
+): boolean {
+  if (
+    earlier &&
+    (earlier.createdBy !== userId || earlier.requestHash !== hash)
+  ) {
+    throw idReused();
+  }
+  return earlier !== undefined;
+}
+
+/** The statements are pipelined, so all that follows the lock reads what its last holder committed. */
+async function lockAndLoad(
+  tx: PoolClient,
+  stallId: string,
+  tasks: Task[],
+  now: string,
+) {
+  const other = await findPartner(tx, stallId, tasks[0]!);
+  const stalls = lockStalls(tx, other ? [stallId, other.stallId] : [stallId]);
+  const locked = (id: string): Locked => ({
+    tx,
+    now,
+    stallId: id,
+    stall: () => stalls.then(rows => rows.find(row => row.id === id)!),
+  });
+  const named = new Named();
+  const [, earlier, books] = await Promise.all([
+    stalls,
+    posted(
+      tx,
+      stallId,
+      tasks.map(task => task.command.request.id),
+    ),
+    nameTasks(locked(stallId), named, tasks).then(first =>
+      loadNamed(locked(stallId), named, tasks, first),
+    ),
+  ]);
+  const partner =
+    other &&
+    (await loadPartner(
+      locked(other.stallId),
+      {...tasks[0]!, author: other.author},
+      books,
+    ));
+  return {books, partner, known: new Map(earlier.map(row => [row.id, row]))};
+}
+
+function postTask(
+  context: Context,
+  {command}: Task,
+  known: Map<string, Posted>,
+): Entry[] | Refusal {
+  const {userId} = context.author;
+  const hash = requestHash(command);
+  try {
+    const entries = isReplay(known.get(command.request.id), userId, hash)
+      ? []
+      : post(context, command);
+    entries.forEach(({id}) =>
+      known.set(id, {id, createdBy: userId, requestHash: hash}),
+    );
+    return entries;
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return error;
+    }
+    throw error;
+  }
+}
+
+/** Posts tasks in order in one transaction. A refused one leaves the others alone. */
+export async function postGroup(
+  tx: PoolClient,
+  stallId: string,
+  tasks: Task[],
+  now: string,
+): Promise<{outcomes: Outcome[]; stalls: {id: string; seq: number}[]}> {
+  const {books, partner, known} = await lockAndLoad(tx, stallId, tasks, now);
+  const results = tasks.map(task =>
+    postTask({books, partner, now, author: task.author}, task, known),
+  );
+  const entries = results.flatMap(result =>
+    result instanceof Refusal ? [] : result,
+  );
+  const touched = partner ? [books, partner.books] : [books];
+
+  const writes = touched.flatMap(each =>
+    save(
+      tx,
+      each,
+      entries.filter(entry => entry.books === each),
+      id => known.get(id)!.requestHash,
+    ),
+  );
+  const taken = tasks.filter(
+    (_task, index) => !(results[index] instanceof Refusal),
+  );
+  const [, replyTo] = await Promise.all([
+    Promise.all(writes),
+    readReplies(tx, stallId, taken),
+  ]);
+  return {
+    stalls: touched.map(each => each.stall),
+    outcomes: results.map((result, index) =>
+      result instanceof Refusal
+        ? result
+        : {status: result.length > 0 ? 201 : 200, body: replyTo(tasks[index]!)},
+    ),
+  };
+}
