@@ -28,6 +28,16 @@ export const newPassword = secret
   }, 'password_length')
   .meta({minLength: 8, maxLength: 128});
 
+const code = field.filledText(20).optional();
+
+/** One of `currentPassword` and `code` is needed, but for 10 minutes after a sign-in by code. */
+const passwordChange = z.object({
+  password: newPassword,
+  currentPassword: secret.optional(),
+  code,
+});
+export type PasswordChange = z.infer<typeof passwordChange>;
+
 export const user = z.object({
   id: z.string(),
   email: z.string(),
@@ -75,12 +85,12 @@ export const accountEndpoints = defineEndpoints({
     body: z
       .object({
         email,
-        code: field.filledText(20).optional(),
+        code,
         password: secret.optional(),
         deviceName: field.name.optional(),
       })
-      .superRefine(({code, password}, context) => {
-        if (code === undefined && password === undefined) {
+      .superRefine((body, context) => {
+        if (body.code === undefined && body.password === undefined) {
           field.fault(context, ['code'], 'required');
         }
       }),
@@ -131,9 +141,6 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Set or change the password',
     access: 'user',
     status: 204,
-    body: z.object({
-      password: newPassword,
-      currentPassword: secret.optional(),
-    }),
+    body: passwordChange,
   },
 });

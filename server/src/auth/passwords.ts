@@ -5,10 +5,11 @@ import {
   newPassword,
   parseOrRefuse,
   Refusal,
+  type PasswordChange,
 } from '@steelyard/ledger';
 import * as z from 'zod';
 import {inTransaction, statement} from '../db/sql';
-import type {Resources} from '../services';
+import type {Resources, Services} from '../services';
 import type {Visitor} from './codes';
 import type {Caller} from './identify';
 import {minuteMs, quotas} from './quotas';
@@ -69,30 +70,35 @@ export async function checkPassword(
   return account;
 }
 
+async function requireFreshSignIn({db, now}: Store, sessionId: string) {
+  const since = new Date(now().getTime() - codeRules.lifeMinutes * minuteMs);
+  const [fresh] = await findSessionByCodeSince(db, sessionId, since);
+  if (!fresh) {
+    throw new Refusal(
+      'credentials_wrong',
+      'Send currentPassword or a mailed code, or do this within 10 minutes of a sign-in by code.',
+    );
+  }
+}
+
+/** A first password takes proof too, or a borrowed phone would give its account away for good. */
 export async function changePassword(
-  store: Store,
+  services: Services,
   {userId, sessionId}: Caller,
   network: string,
-  {password, currentPassword}: {password: string; currentPassword?: string},
+  {password, currentPassword, code}: PasswordChange,
 ): Promise<void> {
   await refuseCommon(password);
-  const {email, passwordHash} = await readAccount(store.db, userId);
-  if (passwordHash && currentPassword) {
-    await checkPassword(store, {email, network}, currentPassword);
-  } else if (passwordHash) {
-    const since = new Date(
-      store.now().getTime() - codeRules.lifeMinutes * minuteMs,
-    );
-    const [fresh] = await findSessionByCodeSince(store.db, sessionId, since);
-    if (!fresh) {
-      throw new Refusal(
-        'credentials_wrong',
-        'Send currentPassword, or sign in with a code and try again within 10 minutes.',
-      );
-    }
+  const {email} = await readAccount(services.db, userId);
+  if (code) {
+    await redeemCode(services, {email, network}, code);
+  } else if (currentPassword) {
+    await checkPassword(services, {email, network}, currentPassword);
+  } else {
+    await requireFreshSignIn(services, sessionId);
   }
-  await spend(store, quotas.passwordChanges(userId));
-  await replacePassword(store, userId, password, sessionId);
+  await spend(services, quotas.passwordChanges(userId));
+  await replacePassword(services, userId, password, sessionId);
 }
 
 /** For whoever runs the server: creates or resets an account, and signs its devices out. */

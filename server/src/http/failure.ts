@@ -3,7 +3,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import {problemOf, unreadable} from './problem';
 
-type Failure = Error & {code?: string; constraint?: string};
+type Failure = Error & {code?: string; constraint?: string; severity?: string};
 
 // The network's codes, then PostgreSQL's classes for a lost connection, a lack of
 // resources and a shutdown. pg's own errors have only their message.
@@ -11,6 +11,11 @@ const outOfReachCodes =
   /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|53|57P)/;
 const outOfReachMessages =
   /Connection terminated|trying to connect|not queryable|after calling end on the pool/;
+
+const isOutOfReach = ({severity, code = '', message}: Failure) =>
+  severity === 'FATAL' ||
+  outOfReachCodes.test(code) ||
+  outOfReachMessages.test(message);
 
 /** An error's other fields, and what its message quotes, can hold a user's text or a secret. */
 function forLog({name, code, constraint, message, stack = ''}: Failure) {
@@ -30,8 +35,7 @@ export function refusalOf(thrown: unknown, log: Logger): Refusal {
   }
   const failure = thrown as Failure;
   log.error({failure: forLog(failure)}, 'A request failed.');
-  return outOfReachCodes.test(failure.code ?? '') ||
-    outOfReachMessages.test(failure.message)
+  return isOutOfReach(failure)
     ? new Refusal(
         'unavailable',
         'The database is out of reach. Send the same request again later.',
