@@ -1,0 +1,3 @@
+export {layOver} from './layOver';
+export type {Onlooker} from './Layer';
+export * from './rows';

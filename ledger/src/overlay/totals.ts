@@ -1,0 +1,113 @@
+import type {SalesDay, Truckload, TruckloadDues} from '../api';
+import type {Move, Posting} from '../books/lines';
+import {
+  balanceSign,
+  commissionToPost,
+  duesOf,
+  tallyTruckload,
+  truckloadSide,
+  type Effects,
+} from '../effects';
+import {lotKey} from '../ids';
+import {toMilli, toQty} from '../numbers/decimal';
+import {mulDiv} from '../numbers/money';
+import type {Layer} from './Layer';
+import {emptyLot, emptySalesDay} from './rows';
+
+export interface When {
+  day: string;
+  occurredAt: string;
+}
+
+/** What moved before a count was already in what was counted. */
+const isCounted = (row: {countedAt: string | null}, {occurredAt}: When) =>
+  row.countedAt !== null && occurredAt < row.countedAt;
+
+const hasDues = <Row extends Truckload>(
+  truckload: Row | undefined,
+): truckload is Row & TruckloadDues => truckload?.salesCents !== undefined;
+
+export function addToSales(
+  layer: Layer,
+  day: string,
+  figure: keyof Omit<SalesDay, 'day' | 'totalCents'>,
+  amount: number,
+): void {
+  const sales = {...(layer.get('salesDays', day) ?? emptySalesDay(day))};
+  sales[figure] += amount;
+  sales.totalCents = sales.ownCents + sales.consignedCents;
+  layer.put('salesDays', day, sales);
+}
+
+function move(layer: Layer, line: Move, when: When) {
+  const lot = layer.get('lots', lotKey(line)) ?? emptyLot(line, layer.stall);
+  if (!isCounted(lot, when)) {
+    const heldMilli = toMilli(lot.qty);
+    const moved = {...lot, qty: toQty(heldMilli + line.qtyMilli)};
+    if (moved.valueCents !== undefined) {
+      // Only the server knows the true cost; until then the lot's average stands in.
+      moved.valueCents +=
+        line.valueCents ||
+        (heldMilli && mulDiv(moved.valueCents, line.qtyMilli, heldMilli));
+    }
+    layer.put('lots', lotKey(line), moved);
+  }
+  if (line.netCents) {
+    const goods = line.truckloadId ? 'consignedCents' : 'ownCents';
+    addToSales(layer, when.day, goods, line.netCents);
+  }
+}
+
+/** A balance that the role may not see stays absent. */
+function post(layer: Layer, posting: Posting, when: When) {
+  const {book, subjectId, truckloadId, cents} = posting;
+  const truckload = layer.get('truckloads', truckloadId);
+  if (hasDues(truckload)) {
+    const tally = tallyTruckload(truckload, posting);
+    layer.put('truckloads', tally.id, {...tally, ...duesOf(tally)});
+  }
+
+  const account = layer.get('accounts', subjectId);
+  if (account?.balanceCents !== undefined && !isCounted(account, when)) {
+    const balanceCents = account.balanceCents + cents;
+    layer.put('accounts', account.id, {...account, balanceCents});
+  }
+
+  const contact = layer.get('contacts', subjectId);
+  if (contact?.balanceCents !== undefined) {
+    const balanceCents = contact.balanceCents + balanceSign(book) * cents;
+    const owing = book === 'customer' ? balanceCents > 0 : balanceCents !== 0;
+    const lastTradedAt = contact.lastTradedAt ?? '';
+    layer.put('contacts', contact.id, {
+      ...contact,
+      balanceCents,
+      owingSince: owing ? (contact.owingSince ?? when.day) : null,
+      lastTradedAt:
+        lastTradedAt > when.occurredAt ? lastTradedAt : when.occurredAt,
+    });
+  }
+}
+
+export function settleCommission(
+  layer: Layer,
+  truckloadId: string | null | undefined,
+  when: When,
+): void {
+  const truckload = layer.get('truckloads', truckloadId);
+  const cents = hasDues(truckload) && commissionToPost(truckload);
+  if (truckload && cents) {
+    const side = truckloadSide(truckload.id, layer);
+    post(layer, {...side, part: 'commission', cents}, when);
+  }
+}
+
+/** Moves quantities, balances, dues and the day's sales. */
+export function applyEffects(
+  layer: Layer,
+  {moves, postings}: Effects,
+  when: When,
+): void {
+  moves.forEach(line => move(layer, line, when));
+  postings.forEach(line => post(layer, line, when));
+  postings.forEach(line => settleCommission(layer, line.truckloadId, when));
+}
