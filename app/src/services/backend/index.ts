@@ -1,0 +1,4 @@
+export * from './address';
+export * from './ApiError';
+export * from './Backend';
+export * from './httpBackend';

@@ -1,0 +1,7 @@
+import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
+
+/** Remembers the last result only: a day's worth of old rows must not pile up. */
+export const memoised = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+});
