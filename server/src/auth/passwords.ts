@@ -10,7 +10,7 @@ import {
 import * as z from 'zod';
 import {inTransaction, statement} from '../db/sql';
 import type {Resources, Services} from '../services';
-import type {Visitor} from './codes';
+import {redeemCode, type Visitor} from './codes';
 import type {Caller} from './identify';
 import {minuteMs, quotas} from './quotas';
 import {hashPassword, matchesPassword} from './scrypt';

@@ -97,12 +97,16 @@ test('a forgotten password is replaced after a fresh sign-in by code, but not by
   expect(outcome(await change(byCode))).toBe('204');
 });
 
-test('whoever borrows a signed-in phone cannot give its account a first password', async () => {
+test('on a phone that has long been signed in, a first password takes a mailed code', async () => {
   const device = await server.signIn();
+  const {email} = device.user;
   server.clock.advance(10 * minuteMs);
-  expect(outcome(await device.put('/me/password', {password}))).toBe(
-    '400 credentials_wrong',
-  );
+  const set = code => device.put('/me/password', {password, code});
+  expect(outcome(await set())).toBe('400 credentials_wrong');
+  expect(outcome(await set(server.mail.codeFor(email)))).toBe('400 code_wrong');
+
+  await ok(device.post('/auth/codes', {email}));
+  expect(outcome(await set(server.mail.codeFor(email)))).toBe('204');
 });
 
 test('whoever runs the server can create an account, and reset it', async () => {
