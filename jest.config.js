@@ -1,4 +1,4 @@
 module.exports = {
-  projects: ['<rootDir>/*/jest.config.js'],
+  projects: ['<rootDir>/*/jest*.config.js'],
   testTimeout: 120_000,
 };

@@ -1,8 +1,10 @@
 import {setMaxListeners} from 'node:events';
 import {pino, type Logger} from 'pino';
-import {migrate} from './db/migrate';
+import {backUpIfDue, upgrade} from './backup/automatic';
 import {openDatabase, type Location} from './db/open';
+import {reasonOf} from './failure';
 import type {MailSender} from './mail/sender';
+import {repeat} from './repeat';
 import {createServices, type Services} from './services';
 import {createApp, type AppOptions} from './web/app';
 import {listen} from './web/listen';
@@ -41,13 +43,18 @@ export async function startServer({
   setMaxListeners(0, stopping);
   try {
     const db = database.pool;
-    await migrate(db);
+    await upgrade(database, now());
     const services = createServices({db, mail, log, now, stopping});
     const listener = await listen(createApp(services, appOptions), host, port);
+    const stopBackups = repeat(
+      600_000,
+      signal => backUpIfDue(database, now(), signal),
+      error => log.error(`The daily backup failed: ${reasonOf(error)}`),
+    );
     let stopped: Promise<void> | undefined;
     const stop = async () => {
       stopper.abort();
-      await listener.close();
+      await Promise.all([listener.close(), stopBackups()]);
       await database.close();
     };
     return {url: listener.url, services, stop: () => (stopped ??= stop())};

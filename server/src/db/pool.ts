@@ -6,6 +6,8 @@ export interface Database {
   pool: pg.Pool;
   /** Whether it runs inside this process, where the pool has one connection. */
   embedded: boolean;
+  /** Set where the server takes its own backups: for an embedded database on disk. */
+  backupsDir?: string;
   close(): Promise<void>;
 }
 

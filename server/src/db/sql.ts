@@ -14,15 +14,30 @@ export function statement<Row extends QueryResultRow = QueryResultRow>(
     (await db.query<Row>({name, text, values})).rows;
 }
 
+/** `commit` sends COMMIT behind writes that are still on their way, which saves a round trip. */
+type Work<Result> = (
+  tx: PoolClient,
+  commit: () => Promise<void>,
+) => Promise<Result>;
+
+async function sendCommit(tx: PoolClient): Promise<void> {
+  // After a failed statement, PostgreSQL answers COMMIT with a ROLLBACK and no error.
+  if ((await tx.query('COMMIT')).command !== 'COMMIT') {
+    throw new Error('The transaction was rolled back.');
+  }
+}
+
 async function within<Result>(
   begin: string,
   pool: Pool,
-  work: (tx: PoolClient) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Result> {
   const tx = await pool.connect();
+  let committed: Promise<void> | undefined;
+  const commit = () => (committed ??= sendCommit(tx));
   try {
-    const [, result] = await Promise.all([tx.query(begin), work(tx)]);
-    await tx.query('COMMIT');
+    const [, result] = await Promise.all([tx.query(begin), work(tx, commit)]);
+    await commit();
     tx.release();
     return result;
   } catch (error) {
@@ -35,13 +50,9 @@ async function within<Result>(
 }
 
 /** The embedded database has one connection: inside `work`, use `tx` and never the pool. */
-export const inTransaction = <Result>(
-  pool: Pool,
-  work: (tx: PoolClient) => Promise<Result>,
-) => within('BEGIN', pool, work);
+export const inTransaction = <Result>(pool: Pool, work: Work<Result>) =>
+  within('BEGIN', pool, work);
 
 /** For a reply that takes several reads which must agree. */
-export const inSnapshot = <Result>(
-  pool: Pool,
-  work: (tx: PoolClient) => Promise<Result>,
-) => within('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', pool, work);
+export const inSnapshot = <Result>(pool: Pool, work: Work<Result>) =>
+  within('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', pool, work);

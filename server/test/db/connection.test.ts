@@ -67,3 +67,11 @@ test('moments are read in UTC, and days as they are written', async () => {
     {at: '2027-01-06T20:30:00.000Z', day: '2027-01-06', jit: 'off'},
   ]);
 });
+
+test('a transaction whose write failed unnoticed does not pass for committed', async () => {
+  const written = inTransaction(server.db, (tx, commit) =>
+    Promise.allSettled([add(tx, 1), add(tx, 1), commit()]),
+  );
+  await expect(written).rejects.toThrow('rolled back');
+  expect(await list(server.db)).toEqual([]);
+});

@@ -1,5 +1,12 @@
 /// <reference path="./fs-native-extensions.d.ts" />
-import {chmodSync, closeSync, existsSync, mkdirSync, openSync} from 'node:fs';
+import {
+  chmodSync,
+  closeSync,
+  existsSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+} from 'node:fs';
 import {readdir, rename, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {tryLock} from 'fs-native-extensions';
@@ -7,11 +14,16 @@ import {syncToDisk} from '../../disk';
 import {Failure, reasonOf} from '../../failure';
 import {Engine} from './engine';
 
+const ownNames = /^(lock|database|backups)$/;
+
 function openLockFile(dataDir: string): number {
   try {
     mkdirSync(dataDir, {recursive: true});
     const fd = openSync(join(dataDir, 'lock'), 'a', 0o600);
-    chmodSync(dataDir, 0o700);
+    // A folder that holds other things too keeps its permissions. Ours inside it are private.
+    if (readdirSync(dataDir).every(name => ownNames.test(name))) {
+      chmodSync(dataDir, 0o700);
+    }
     return fd;
   } catch (error) {
     throw new Failure(
@@ -32,13 +44,17 @@ export function lockDataDir(dataDir: string): () => void {
   return () => closeSync(fd);
 }
 
+export const hasDatabase = (dataDir: string): boolean =>
+  existsSync(join(dataDir, 'database'));
+
 /** A new database gets its name only once it is whole, so a first start that is cut short does no harm. */
 export async function databaseFolder(dataDir: string): Promise<string> {
   const folder = join(dataDir, 'database');
-  if (!existsSync(folder)) {
+  if (!hasDatabase(dataDir)) {
     const draft = `${folder}.partial`;
     await rm(draft, {recursive: true, force: true});
-    await (await Engine.start(draft)).stop();
+    mkdirSync(draft, {mode: 0o700});
+    await (await new Engine(draft).start()).close();
     for (const name of ['.', ...(await readdir(draft, {recursive: true}))]) {
       syncToDisk(join(draft, name));
     }

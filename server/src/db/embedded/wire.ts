@@ -31,11 +31,11 @@ export class Wire extends Duplex {
     if (!wantsReply.has(type)) {
       return done();
     }
-    const request = Buffer.concat(this.unsent.splice(0));
+    const messages = this.unsent.splice(0);
     const answered =
       type === startup
-        ? this.engine.beginSession(request)
-        : this.engine.exchange(request);
+        ? this.engine.beginSession(message)
+        : this.engine.exchange(messages);
     answered.then(reply => {
       // A turn of the event loop lets waiting requests in, to share the next commit.
       setImmediate(() => this.push(reply));

@@ -1,0 +1,25 @@
+import type {Pool} from 'pg';
+import {statement, type Db} from '../sql';
+
+const longLog = statement(`
+  SELECT FROM pg_control_checkpoint()
+  WHERE pg_current_wal_insert_lsn() - redo_lsn > pg_size_bytes('16MB')`);
+
+const wornTables = statement<{name: string}>(`
+  SELECT relid::regclass::text AS name
+  FROM pg_stat_user_tables JOIN pg_class ON oid = relid
+  WHERE n_mod_since_analyze > 500 + 0.2 * reltuples`);
+
+export async function checkpointIfDue(db: Db): Promise<void> {
+  if ((await longLog(db)).length > 0) {
+    await db.query('CHECKPOINT');
+  }
+}
+
+/** What a PostgreSQL server's background processes do. Requests get a turn between tables. */
+export async function keepUp(pool: Pool): Promise<void> {
+  for (const {name} of await wornTables(pool)) {
+    await pool.query(`VACUUM (ANALYZE) ${name}`);
+  }
+  await checkpointIfDue(pool);
+}
