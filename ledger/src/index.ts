@@ -17,3 +17,4 @@ export type {Body, Context, Entry} from './books/entry';
 export {activityOf} from './books/notices';
 export type * from './books/state';
 export * from './books/workingSet';
+export * from './overlay';
