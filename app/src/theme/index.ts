@@ -1,0 +1,3 @@
+export * from './font';
+export * from './hooks';
+export * from './tokens';
