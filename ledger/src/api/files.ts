@@ -30,7 +30,7 @@ export const rowReasons = {
   phone_rounded:
     'The spreadsheet has rounded this phone number. Format the column as text and type it again.',
   name_in_use:
-    'A contact has this name, and only one of the two has a phone number. Give both a number, or change the name.',
+    'The stall already has this name, and nothing tells whether it is the same. Give both a phone number, or change the name.',
   value_mismatch: 'The stock value is not the quantity times the unit cost.',
   extra_cells:
     'This row has more cells than the header. Put quotes around a value that holds the separator.',

@@ -26,7 +26,7 @@ export const dailySales = salesByDay.extend({
 export type DailySales = z.infer<typeof dailySales>;
 
 /** Opening + receipts − payments + transfers + difference = closing. */
-const cashFlow = z.object({
+export const cashFlow = z.object({
   openingCents: z.int(),
   receiptsCents: z.int(),
   paymentsCents: z.int(),
@@ -70,7 +70,7 @@ export const fundBalances = cashFlow.extend({
 export type FundBalances = z.infer<typeof fundBalances>;
 
 /** Costs and losses are positive. */
-const profitFigures = z.object({
+export const profitFigures = z.object({
   salesCents: z.int(),
   costCents: z.int(),
   commissionCents: z.int(),

@@ -40,7 +40,7 @@ export const truckloadQuery = datedPageQuery.extend({
   status: truckloadStatus.optional(),
 });
 
-/** `packages` is null unless every line behind the figure was weighed. */
+/** `packages` counts the lines that were weighed, and is null where it can't be told. */
 const goodsCount = z.object({qty: z.string(), packages: z.int().nullable()});
 export type GoodsCount = z.infer<typeof goodsCount>;
 

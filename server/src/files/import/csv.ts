@@ -1,0 +1,58 @@
+import {importLimits, type ImportList} from '@steelyard/ledger';
+import Papa from 'papaparse';
+import {badFile, tooLarge} from './faults';
+import {findHeader, mostColumns, type SheetRow} from './header';
+
+const delimiters = [',', ';', '\t', '|', '，'];
+const sampleLines = 100;
+/** Room for an empty line after each row, and for titles and totals. */
+const mostLines = 3 * importLimits.rows;
+
+async function decode(bytes: Buffer): Promise<string> {
+  const {chardet} = await import('jschardet');
+  // With more to choose from, a file of a few Chinese names is often taken for Big5 or Latin.
+  const {encoding} = chardet.detect(bytes, {
+    includeEncodings: ['utf-8', 'utf-8-sig', 'utf-16', 'gb18030'],
+    maxBytes: importLimits.bytes,
+  });
+  try {
+    return new TextDecoder(String(encoding).replace(/-sig$/i, ''), {
+      fatal: true,
+    }).decode(bytes);
+  } catch {
+    throw badFile(encoding ? 'unknown_encoding' : 'unreadable');
+  }
+}
+
+const numbered = (lines: string[][]): SheetRow[] =>
+  lines
+    .map((cells, index) => ({
+      row: index + 1,
+      cells: cells.slice(0, mostColumns).map(cell => cell.trim()),
+    }))
+    .filter(({cells}) => cells.some(Boolean));
+
+export async function readCsv(bytes: Buffer, list: ImportList) {
+  const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
+  const parse = (delimiter: string, preview: number) =>
+    Papa.parse<string[]>(text, {
+      delimiter,
+      preview,
+      newline: '\n',
+      fastMode: false,
+    });
+  // Papa's own guess goes by the first rows, which a title misleads.
+  const known = delimiters.map(
+    each =>
+      findHeader(numbered(parse(each, sampleLines).data), list)?.known ?? 0,
+  );
+  const delimiter = delimiters[known.indexOf(Math.max(...known))]!;
+  const {data, errors, meta} = parse(delimiter, mostLines);
+  if (errors[0]) {
+    throw badFile('open_quote', String((errors[0].row ?? 0) + 1));
+  }
+  if (meta.truncated && /[\p{L}\p{N}]/u.test(text.slice(meta.cursor))) {
+    throw tooLarge();
+  }
+  return {rows: numbered(data), delimiter};
+}

@@ -1,0 +1,147 @@
+import {beginning, type StatementLine} from '@steelyard/ledger';
+import {chunkRows, inChunks} from '../books/cut';
+import {
+  keyOf,
+  newestFirst,
+  oldestFirst,
+  startOf,
+  type Keyed,
+  type LineKey,
+} from '../books/order';
+import {boundsOf, type Range} from '../books/range';
+import {isVoided, joinRecords} from '../books/records';
+import {statement, type Db} from '../db/sql';
+import {towardBalance, type Subject} from './subject';
+
+export type PostingRow = Keyed &
+  Omit<StatementLine, 'id' | 'occurredAt' | 'amountCents' | 'balanceCents'> & {
+    subjectId: string;
+    cents: number;
+    recordAt: string;
+  };
+
+const goods = `
+  SELECT coalesce(jsonb_agg(jsonb_build_object(
+      'productId', p.id, 'name', p.name, 'unit', p.unit, 'qty', line->'qty', 'weighing', line->'weighing',
+      'unitPriceCents', coalesce(line->'unitPriceCents', line->'unitCostCents'),
+      'lineCents', line->'lineCents') ORDER BY position), '[]') AS goods,
+    coalesce(sum((line->'lineCents')::bigint - (line->'netCents')::bigint), 0) AS "discountCents"
+  FROM jsonb_array_elements(shown.body->'lines') WITH ORDINALITY AS lines (line, position)
+  CROSS JOIN LATERAL (
+    SELECT * FROM products WHERE stall_id = $1 AND id = (line->>'productId')::uuid LIMIT 1) p
+  WHERE l.part IN ('sale', 'purchase')
+    AND (l.book <> 'consignor' OR (line->>'truckloadId')::uuid = l.truckload_id)`;
+
+const selectLines = (where: string, order: string, limit: string) =>
+  statement<PostingRow>(`
+    SELECT ${oldestFirst}, l.subject_id AS "subjectId", l.cents,
+      l.record_id AS "recordId", l.created_by AS "createdBy", l.part AS kind,
+      json_build_object('id', shown.id, 'recordKind', shown.kind, 'day', shown.day) AS record,
+      shown.occurred_at AS "recordAt", own.kind = 'void' AS "isVoid", l.cause_id IS NOT NULL AS "isCorrection",
+      ${isVoided('own.id')} AS "wasVoided",
+      shown.body->'number' AS "ticketNumber", shown.body->>'category' AS category, goods.*,
+      coalesce(own.body->>'reason', own.body->>'note') AS note,
+      (SELECT name FROM contacts WHERE l.book = 'fund' AND stall_id = $1 AND id = shown.contact_id) AS "contactName",
+      (SELECT name FROM fund_accounts WHERE stall_id = $1 AND id = coalesce(
+        nullif((shown.body->>'fromAccountId')::uuid, l.subject_id),
+        nullif((shown.body->>'toAccountId')::uuid, l.subject_id))) AS "accountName",
+      coalesce(l.truckload_id, shown.truckload_id) AS "truckloadId",
+      (SELECT label FROM truckloads
+        WHERE stall_id = $1 AND id = coalesce(l.truckload_id, shown.truckload_id)) AS "truckloadLabel"
+    FROM (SELECT * FROM postings l WHERE stall_id = $1 AND ${where} ORDER BY ${order} LIMIT ${limit}) l
+    ${joinRecords}
+    CROSS JOIN LATERAL (${goods}) goods
+    ORDER BY ${order}`);
+
+/** Two statements, so that each keeps to its own index. */
+function linesWhere(where: string, order: string, limit: string) {
+  const ofSubject = selectLines(`subject_id = $2 AND ${where}`, order, limit);
+  const ofTruckload = selectLines(
+    `truckload_id = $2 AND book = 'consignor' AND ${where}`,
+    order,
+    limit,
+  );
+  return (db: Db, {stallId, id, truckload}: Subject, ...values: unknown[]) =>
+    truckload
+      ? ofTruckload(db, stallId, truckload.id, ...values)
+      : ofSubject(db, stallId, id, ...values);
+}
+
+const before = linesWhere(
+  `(${oldestFirst}) < ($3, $4, $5, $6, $7) AND day >= $8`,
+  newestFirst,
+  '$9',
+);
+
+/** Newest first. */
+export const postingsBefore = (
+  db: Db,
+  subject: Subject,
+  {top, from, limit}: {top: LineKey; from: string; limit: number},
+) => before(db, subject, ...top, from, limit);
+
+const nextInCut = `(${oldestFirst}) > ($3, $4, $5, $6, $7) AND day <= $8 AND seq <= $9`;
+const nextOfSubject = linesWhere(nextInCut, oldestFirst, `${chunkRows}`);
+const nextOfBook = selectLines(
+  `book = $2 AND ${nextInCut}`,
+  oldestFirst,
+  `${chunkRows}`,
+);
+
+/** A whole range, oldest first, as it stood at `cut`. */
+function wholeRange(
+  next: (...values: unknown[]) => Promise<PostingRow[]>,
+  range: Range,
+  cut: number,
+) {
+  const [from, to] = boundsOf(range);
+  return inChunks<PostingRow>(last =>
+    next(...(last ? keyOf(last) : startOf(from)), to, cut),
+  );
+}
+
+export const allPostings = (
+  db: Db,
+  subject: Subject,
+  range: Range,
+  cut: number,
+) =>
+  wholeRange((...values) => nextOfSubject(db, subject, ...values), range, cut);
+
+export const allFundPostings = (
+  db: Db,
+  stallId: string,
+  range: Range,
+  cut: number,
+) =>
+  wholeRange(
+    (...values) => nextOfBook(db, stallId, 'fund', ...values),
+    range,
+    cut,
+  );
+
+export function toLine(
+  subject: Subject,
+  {
+    day,
+    at,
+    place: _place,
+    subjectId: _subjectId,
+    seq,
+    n,
+    cents,
+    recordAt,
+    ...described
+  }: PostingRow,
+  balanceCents: number,
+): StatementLine {
+  const isOpening = day === beginning.day;
+  return {
+    id: `${seq}-${n}`,
+    day: isOpening ? described.record.day : day,
+    occurredAt: isOpening ? recordAt : at,
+    amountCents: towardBalance(subject, cents),
+    balanceCents,
+    ...described,
+  };
+}
