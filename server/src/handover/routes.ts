@@ -40,7 +40,7 @@ async function describe(db: Db, shift: Shift, viewer: Viewer) {
   return {
     day,
     cashierId,
-    cashierName: cashier.name,
+    cashierName: cashier.displayName,
     countedAt,
     voids: await voidsOf(db, shift, viewer),
   };

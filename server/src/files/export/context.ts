@@ -23,7 +23,7 @@ export async function readContext(
     cutOf(db, stallId),
     selectPeople(db, stallId),
   ]);
-  const names = new Map(people.map(({id, name}) => [id, name]));
+  const names = new Map(people.map(({id, displayName}) => [id, displayName]));
   const say = wordsIn(query.language);
   const states = ['isVoid', 'isCorrection', 'wasVoided'] as const;
   return {
