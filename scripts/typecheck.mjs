@@ -6,7 +6,7 @@ import {createRequire} from 'node:module';
 const require = createRequire(import.meta.url);
 const tsc = require.resolve('typescript/bin/tsc');
 
-for (const folder of require('../package.json').workspaces) {
+for (const folder of [...require('../package.json').workspaces, 'scripts']) {
   for (const name of readdirSync(folder)) {
     if (/^tsconfig.*\.json$/.test(name)) {
       console.log(`tsc -p ${folder}/${name}`);

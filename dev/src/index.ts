@@ -14,3 +14,6 @@ export {
   type StandInOptions,
 } from './standIn/standIn';
 export type {FailSwitch} from './standIn/switches';
+export {openStall, type CabbageStall} from './cabbageStall';
+export * from './command';
+export {startPostgres} from './postgres';

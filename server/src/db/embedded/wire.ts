@@ -36,11 +36,14 @@ export class Wire extends Duplex {
       type === startup
         ? this.engine.beginSession(message)
         : this.engine.exchange(messages);
-    answered.then(reply => {
-      // A turn of the event loop lets waiting requests in, to share the next commit.
-      setImmediate(() => this.push(reply));
-      done();
-    }, done);
+    answered.then(
+      reply => {
+        // A turn of the event loop lets waiting requests in, to share the next commit.
+        setImmediate(() => this.push(reply));
+        done();
+      },
+      error => done(Object.assign(error, {severity: 'FATAL'})),
+    );
   }
 
   override _final(done: () => void) {
