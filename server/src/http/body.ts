@@ -31,6 +31,15 @@ const parseJson = express.json({
   },
 });
 
+// JSON.parse takes any depth, but JSON.stringify then overflows the stack.
+const mostLevels = 32;
+
+const nestsDeeperThan = (levels: number, value: unknown): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 ||
+    Object.values(value).some(each => nestsDeeperThan(levels - 1, each)));
+
 function readerOf(parser: RequestHandler, mostBytes: number): BodyReader {
   const parse = promisify(parser);
   return async (req, res) => {
@@ -72,6 +81,9 @@ export function bodyReader({
       throw unreadable(
         'Send a JSON body, with "Content-Type: application/json".',
       );
+    }
+    if (nestsDeeperThan(mostLevels, body)) {
+      throw unreadable(`The body nests more than ${mostLevels} levels deep.`);
     }
     return parseOrRefuse(schema, body);
   };
