@@ -29,6 +29,7 @@ const roleTable = {
   'customers.add': ['sales', 'cashier'],
   'sources.add': ['stock', 'cashier'],
 
+  'accounts.names': ['sales', 'cashier'],
   /** Balances and statements of fund accounts, but for those of kind `owner`. */
   'accounts.balances': ['cashier'],
   'accounts.manage': [],

@@ -35,7 +35,7 @@ export const changes = z.object({
   /** The server's clock. */
   now: z.string(),
   stall,
-  /** Always everyone, and every account, oldest first. */
+  /** Always everyone, and every account that the roles may see, oldest first. */
   people: z.array(person),
   fundAccounts: z.array(fundAccount),
   contacts: z.array(contact),

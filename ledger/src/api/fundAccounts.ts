@@ -41,7 +41,7 @@ export const fundAccountEndpoints = defineEndpoints({
     method: 'GET',
     path,
     summary: 'List fund accounts, oldest first, inactive ones too',
-    access: 'member',
+    access: 'accounts.names',
     query: pageQuery,
     reply: pageOf(fundAccount),
   },
@@ -49,7 +49,7 @@ export const fundAccountEndpoints = defineEndpoints({
     method: 'GET',
     path: `${path}/:id`,
     summary: 'Read a fund account',
-    access: 'member',
+    access: 'accounts.names',
     reply: fundAccount,
   },
   updateFundAccount: {

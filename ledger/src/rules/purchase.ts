@@ -19,6 +19,10 @@ export function postPurchase(
     own ? 'supplier' : 'consignor',
   ).id;
 
+  request.lines.forEach(({productId}, index) =>
+    books.product(productId, `lines.${index}.productId`),
+  );
+
   const consignorId = own ? null : request.contactId;
   const truckload =
     request.truckload &&
