@@ -1,0 +1,145 @@
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type TextInputKeyPressEvent,
+} from 'react-native';
+import {space} from '../theme';
+import {hasKeyboard} from '../utils/platform';
+import {recentFirst, useSearch, type Searchable} from '../utils/search';
+import {Divider} from './Card';
+import {Dialog} from './Dialog';
+import {SearchBox} from './Input';
+import {listSettings} from './List';
+import {ListRow, type ListRowProps} from './ListRow';
+import {Text} from './Text';
+
+export interface Pickable extends Searchable {
+  id: string;
+}
+
+export interface PickerChoices<Item> {
+  items: readonly Item[];
+  /** What a row shows besides the name. */
+  describe?: (item: Item) => Partial<ListRowProps>;
+  /** A first row that picks nobody, such as "Walk-in". */
+  noneLabel?: string;
+  /** A row that adds what wasn't found. It is given what was typed. */
+  add?: {label: string; onPress: (typed: string) => void} | false;
+}
+
+interface Props<Item> extends PickerChoices<Item> {
+  title: string;
+  onPick: (item: Item | null) => void;
+  /** Also called after a pick. */
+  onClose: () => void;
+}
+
+const keySteps: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
+
+/** Finds one of many by name, phone or pinyin. Arrows move through the rows, and Enter picks. */
+export function Picker<Item extends Pickable>({
+  title,
+  items,
+  describe,
+  noneLabel,
+  add,
+  onPick,
+  onClose,
+}: Props<Item>) {
+  const {t} = useTranslation();
+  const list = useRef<FlatList<Item | null>>(null);
+  const [query, setQuery] = useState('');
+  const [cursor, setCursor] = useState(0);
+  const found = useSearch(
+    useMemo(() => recentFirst(items), [items]),
+    query,
+  );
+  const rows = noneLabel && !query ? [null, ...found] : found;
+
+  const pick = (item: Item | null) => {
+    onClose();
+    onPick(item);
+  };
+  const addTyped = () => {
+    if (add) {
+      onClose();
+      add.onPress(query.trim());
+    }
+  };
+  const pickAtCursor = () => {
+    const item = rows[cursor];
+    return item === undefined ? addTyped() : pick(item);
+  };
+  const moveCursor = (event: TextInputKeyPressEvent) => {
+    const index = cursor + (keySteps[event.nativeEvent.key] ?? 0);
+    if (index !== cursor && index in rows) {
+      event.preventDefault();
+      setCursor(index);
+      list.current?.scrollToIndex({index, viewPosition: 0.5, animated: false});
+    }
+  };
+
+  return (
+    <Dialog title={title} onClose={onClose} scroll={false}>
+      <View style={styles.search}>
+        <SearchBox
+          label={t('common.search')}
+          placeholder={t('common.searchHint')}
+          value={query}
+          onChange={typed => {
+            setQuery(typed);
+            setCursor(0);
+          }}
+          autoFocus={hasKeyboard}
+          submitBehavior="submit"
+          onKeyPress={moveCursor}
+          onSubmitEditing={pickAtCursor}
+        />
+      </View>
+      <FlatList<Item | null>
+        {...listSettings}
+        contentContainerStyle={null}
+        ref={list}
+        data={rows}
+        keyExtractor={item => item?.id ?? 'none'}
+        ItemSeparatorComponent={Divider}
+        onScrollToIndexFailed={({index, averageItemLength}) =>
+          list.current?.scrollToOffset({offset: index * averageItemLength})
+        }
+        renderItem={({item, index}) => (
+          <ListRow
+            title={item?.name ?? noneLabel ?? ''}
+            subtitle={item?.phone}
+            {...(item && describe?.(item))}
+            selected={hasKeyboard && index === cursor}
+            onPress={() => pick(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <Text tone="muted" align="center" style={styles.nothing}>
+            {t(query ? 'common.noMatch' : 'common.nothingToChoose')}
+          </Text>
+        }
+      />
+      {add && (
+        <>
+          <Divider />
+          <ListRow
+            icon="plus"
+            tone="accent"
+            title={add.label}
+            onPress={addTyped}
+          />
+        </>
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: space.lg, paddingBottom: space.sm},
+  nothing: {padding: space.xl},
+});

@@ -1,0 +1,3 @@
+import {onDemand} from '../onDemand';
+
+export const Calendar = onDemand(() => import('./MonthCalendar'));

@@ -1,0 +1,3 @@
+import type {Chinese} from '../types';
+
+export const cashier: Chinese['cashier'] = {};

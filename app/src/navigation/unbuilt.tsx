@@ -1,0 +1,5 @@
+import {Screen} from '../components';
+
+export const unbuilt = async () => ({
+  default: ({route}: {route: {name: string}}) => <Screen title={route.name} />,
+});

@@ -1,0 +1,114 @@
+import {codeRules, email} from '@steelyard/ledger';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {
+  Button,
+  Card,
+  Notice,
+  PasswordField,
+  SubmitContext,
+  TextField,
+  useEntryForm,
+  useField,
+  useSubmit,
+} from '../../components';
+import {useLanguage} from '../../locales';
+import {
+  toApiError,
+  useRead,
+  useSession,
+  useSessionActions,
+} from '../../store/hooks';
+import {hasKeyboard} from '../../utils';
+import {CodeStep, type SentCode} from './CodeStep';
+
+const credentials = z.object({email, password: z.string()});
+
+export function SignInForm() {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {user} = useSession();
+  const {requestCode, signIn} = useSessionActions();
+  const sendsMail = useRead('health', {}).data?.mail !== false;
+  const [prefersPassword, setPrefersPassword] = useState(false);
+  const [sent, setSent] = useState<SentCode>();
+  const byPassword = prefersPassword || !sendsMail;
+
+  const sendCode = async (address: string) => {
+    let waitS: number = codeRules.resendSeconds;
+    try {
+      await requestCode({email: address, language});
+    } catch (error) {
+      // So short a wait means that a code has just been sent, and that one is still good.
+      const {code, retryAfterS} = toApiError(error);
+      if (code !== 'too_many_requests' || !retryAfterS || retryAfterS > waitS) {
+        throw error;
+      }
+      waitS = retryAfterS;
+    }
+    setSent({email: address, resendAtMs: Date.now() + waitS * 1000});
+  };
+
+  const form = useEntryForm(credentials, {
+    email: user?.email ?? '',
+    password: '',
+  });
+  const typedEmail = email.safeParse(
+    useField({form, name: 'email'}).value,
+  ).data;
+  const sending = useSubmit(form, values => sendCode(values.email));
+  const checking = useSubmit(form, signIn);
+  const {submit, busy, refused} = byPassword ? checking : sending;
+
+  return (
+    <SubmitContext value={submit}>
+      <Card title={t('auth.signIn')}>
+        {!sendsMail && <Notice message={t('errors.mail_not_set_up')} />}
+        <TextField
+          form={form}
+          name="email"
+          label={t('auth.email')}
+          icon="email-outline"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={hasKeyboard}
+        />
+        {byPassword && (
+          <PasswordField
+            form={form}
+            name="password"
+            label={t('auth.password')}
+            icon="lock-outline"
+            autoComplete="current-password"
+            onSubmitEditing={submit}
+          />
+        )}
+        {refused && <Notice tone="error" message={refused} />}
+        {!byPassword && sent && sent.email === typedEmail ? (
+          <CodeStep
+            key={sent.resendAtMs}
+            sent={sent}
+            resending={busy}
+            onResend={submit}
+          />
+        ) : (
+          <Button
+            label={t(byPassword ? 'auth.signIn' : 'auth.sendCode')}
+            busy={busy}
+            onPress={submit}
+          />
+        )}
+        {sendsMail && (
+          <Button
+            kind="clear"
+            label={t(byPassword ? 'auth.useCode' : 'auth.usePassword')}
+            onPress={() => setPrefersPassword(!byPassword)}
+          />
+        )}
+      </Card>
+    </SubmitContext>
+  );
+}

@@ -1,0 +1,31 @@
+import type {CashCategory} from '@steelyard/ledger';
+import type {Correcting, Screens} from '../../../navigation/types';
+import {unbuilt} from '../../../navigation/unbuilt';
+
+export type CashierParams = {
+  CashEntry: {id: string};
+  ReceiptForm:
+    | ({
+        category?: CashCategory;
+        contactId?: string;
+        ticketId?: string;
+      } & Correcting)
+    | undefined;
+  PaymentForm:
+    | ({
+        category?: CashCategory;
+        contactId?: string;
+        truckloadId?: string;
+      } & Correcting)
+    | undefined;
+  TransferForm: ({fromAccountId?: string} & Correcting) | undefined;
+  Settlement: {id: string};
+};
+
+export const cashierScreens: Screens<CashierParams> = {
+  CashEntry: {path: 'cash-entries/:id', needs: 'cash.keep', load: unbuilt},
+  ReceiptForm: {path: 'receipt-form', needs: 'cash.keep', load: unbuilt},
+  PaymentForm: {path: 'payment-form', needs: 'cash.keep', load: unbuilt},
+  TransferForm: {path: 'transfer-form', needs: 'cash.keep', load: unbuilt},
+  Settlement: {path: 'settlements/:id', needs: 'cash.keep', load: unbuilt},
+};

@@ -1,0 +1,5 @@
+import type {Screens} from '../../../navigation/types';
+
+export type MeParams = {};
+
+export const meScreens: Screens<MeParams> = {};

@@ -1,0 +1,30 @@
+import type {Correcting, Screens} from '../../../navigation/types';
+import {unbuilt} from '../../../navigation/unbuilt';
+
+export type RecordsParams = {
+  WriteOff: {id: string};
+  WriteOffForm: {
+    contactId?: string;
+    ticketId?: string;
+    truckloadId?: string;
+  } & Correcting;
+  Opening: {id: string};
+  OpeningForm: {
+    contactId?: string;
+    accountId?: string;
+    productId?: string;
+  } & Correcting;
+  CommissionChange: {id: string};
+};
+
+export const recordsScreens: Screens<RecordsParams> = {
+  WriteOff: {path: 'write-offs/:id', needs: 'cash.keep', load: unbuilt},
+  WriteOffForm: {path: 'write-off-form', needs: 'cash.keep', load: unbuilt},
+  Opening: {path: 'openings/:id', needs: 'books.manage', load: unbuilt},
+  OpeningForm: {path: 'opening-form', needs: 'books.manage', load: unbuilt},
+  CommissionChange: {
+    path: 'commission-changes/:id',
+    needs: 'books.manage',
+    load: unbuilt,
+  },
+};

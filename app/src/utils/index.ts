@@ -1,0 +1,7 @@
+export * from './dates';
+export * from './errorText';
+export * from './keysOf';
+export * from './platform';
+export * from './search';
+export * from './typedTime';
+export * from './useTask';

@@ -1,0 +1,120 @@
+import {useEffect, useMemo, useState} from 'react';
+
+export interface Searchable {
+  name: string;
+  phone?: string | null;
+  lastTradedAt?: string | null;
+}
+
+/** Every way to spell a character: 曾 is "zeng" in one name and "ceng" in another. */
+type Speller = (char: string) => readonly string[];
+
+let loadedSpeller: Speller | undefined;
+
+/** The dictionary is large, so it is fetched only once something can be searched. */
+export async function loadSpeller(): Promise<Speller> {
+  const {pinyin} = await import('pinyin-pro');
+  // Names share few characters, so 5,000 of them cost some hundred look-ups, once.
+  const known = new Map<string, string[]>();
+  return (loadedSpeller ??= char => {
+    let spellings = known.get(char);
+    if (!spellings) {
+      spellings = pinyin(char, {
+        multiple: true,
+        toneType: 'none',
+        type: 'array',
+        v: true,
+      });
+      known.set(char, spellings);
+    }
+    return spellings;
+  });
+}
+
+/** Whether the query spells the characters from `start` on, each by itself or the beginning of its pinyin. */
+function spells(
+  query: string,
+  name: string,
+  start: number,
+  spell: Speller,
+): boolean {
+  let reached = [0];
+  for (let at = start; at < name.length && reached.length > 0; at++) {
+    const char = name.charAt(at);
+    const next: number[] = [];
+    for (const from of reached) {
+      for (const spelling of char === query[from] ? [char] : spell(char)) {
+        for (
+          let end = from;
+          end < query.length && query[end] === spelling[end - from];
+          end++
+        ) {
+          if (!next.includes(end + 1)) {
+            next.push(end + 1);
+          }
+        }
+      }
+    }
+    if (next.includes(query.length)) {
+      return true;
+    }
+    reached = next;
+  }
+  return false;
+}
+
+const plain = (text: string) =>
+  text.normalize('NFKC').toLowerCase().replace(/[\s-]/g, '');
+
+/** Keeps what matches by name, phone or pinyin ("bc" and "baic" find 白菜). Names that begin so come first. */
+export function search<Item extends Searchable>(
+  items: readonly Item[],
+  typed: string,
+  spell: Speller = () => [],
+): readonly Item[] {
+  const query = plain(typed);
+  if (!query) {
+    return items;
+  }
+  const beginning: Item[] = [];
+  const within: Item[] = [];
+  for (const item of items) {
+    const name = plain(item.name);
+    const at = name
+      .split('')
+      .findIndex((_, start) => spells(query, name, start, spell));
+    if (at === 0) {
+      beginning.push(item);
+    } else if (at > 0 || (item.phone && plain(item.phone).includes(query))) {
+      within.push(item);
+    }
+  }
+  return beginning.concat(within);
+}
+
+export function useSearch<Item extends Searchable>(
+  items: readonly Item[],
+  query: string,
+): readonly Item[] {
+  const [spell, setSpell] = useState(() => loadedSpeller);
+  useEffect(() => {
+    if (!spell) {
+      // Without the dictionary, names and phones still match; the next keystroke tries again.
+      loadSpeller().then(
+        speller => setSpell(() => speller),
+        () => {},
+      );
+    }
+  }, [spell, query]);
+  return useMemo(() => search(items, query, spell), [items, query, spell]);
+}
+
+/** Those who traded last come first; the rest keep their order. */
+export function recentFirst<Item extends Searchable>(
+  items: readonly Item[],
+): Item[] {
+  const at = (item: Item) => item.lastTradedAt ?? '';
+  return [...items].sort(
+    (a, b) => Number(at(a) < at(b)) - Number(at(a) > at(b)),
+  );
+}

@@ -1,0 +1,98 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import {expect, type Locator, type Page} from '@playwright/test';
+
+type Name = string | RegExp;
+
+/** The frame and the shared controls, found as a screen reader finds them. Each feature's page object builds on it. */
+export class App {
+  /** The dialog on top. */
+  readonly dialog: Locator;
+  /** The page that is open, or else the tab's first screen; never the list beside a page. */
+  readonly screen: Locator;
+  /** What the user can act on now: the dialog if there is one, else the screen. */
+  readonly front: Locator;
+  readonly tabs: Locator;
+  readonly toast: Locator;
+
+  constructor(readonly page: Page) {
+    this.dialog = page.getByRole('dialog').last();
+    this.screen = page.getByRole('main');
+    this.front = this.screen.or(page.getByRole('dialog')).last();
+    this.tabs = page.getByRole('navigation').getByRole('tab');
+    this.toast = page.getByRole('status').last();
+  }
+
+  button(name: Name): Locator {
+    return this.front.getByRole('button', {name, exact: true});
+  }
+
+  /** A row that can be opened, by any part of its text. */
+  row(text: Name): Locator {
+    return this.front.getByRole('button', {name: text});
+  }
+
+  field(label: Name): Locator {
+    return this.front.getByRole('textbox', {name: label, exact: true});
+  }
+
+  /** Visible text; screens further back in the stack are still in the page. */
+  text(text: Name): Locator {
+    return this.front.getByText(text).filter({visible: true});
+  }
+
+  async openTab(name: string, segment?: string): Promise<void> {
+    await expect(this.screen).toBeVisible();
+    // On a phone a page covers the tabs.
+    while ((await this.tabs.count()) === 0) {
+      await this.back();
+    }
+    // The second tap closes what had been left open in that tab.
+    const tab = this.tabs.filter({hasText: name});
+    await tab.click();
+    await tab.click();
+    if (segment) {
+      await this.openSegment(segment);
+    }
+  }
+
+  async openSegment(name: string): Promise<void> {
+    await this.screen.getByRole('tab', {name, exact: true}).click();
+  }
+
+  async press(name: Name): Promise<void> {
+    await this.button(name).click();
+  }
+
+  async back(): Promise<void> {
+    await this.press(/^(Back|返回)$/);
+  }
+
+  async fill(valuesByLabel: Record<string, string>): Promise<void> {
+    for (const [label, value] of Object.entries(valuesByLabel)) {
+      await this.field(label).fill(value);
+    }
+  }
+
+  /** Taps one of a choice field's or a filter's options. */
+  async choose(label: string, option: Name): Promise<void> {
+    await this.front
+      .getByRole('radiogroup', {name: label, exact: true})
+      .getByRole('radio', {name: option, exact: true})
+      .click();
+  }
+
+  /** Opens a picker field, searches, and takes the first match. */
+  async pick(label: string, name: string): Promise<void> {
+    await this.row(`${label}:`).click();
+    await this.dialog.getByRole('searchbox').fill(name);
+    await this.row(name).first().click();
+  }
+
+  async expectAccessible(): Promise<void> {
+    const {violations} = await new AxeBuilder({page: this.page}).analyze();
+    const serious = violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
+    expect(serious).toEqual([]);
+  }
+}

@@ -1,0 +1,63 @@
+import {chromium} from '@playwright/test';
+import {seedSample, startStandIn, type StandIn} from '@steelyard/dev';
+import type {Language, Role} from '@steelyard/ledger';
+import {App} from '../pages/App';
+import {SignInPage} from '../pages/SignInPage';
+import {launchOptions, webDir, windowOf} from './browser';
+
+export interface View {
+  width?: number;
+  language?: Language;
+  dark?: boolean;
+  role?: Role;
+}
+
+interface Visit {
+  /** A new device, signed in to the sample stall and showing Home. */
+  open: (view?: View) => Promise<App>;
+  sample: Awaited<ReturnType<typeof seedSample>>;
+  server: StandIn;
+}
+
+/** Serves the built app with the sample stall, for a script to drive and photograph. */
+export async function withSample(
+  visit: (given: Visit) => Promise<void>,
+  size?: Parameters<typeof seedSample>[1],
+): Promise<void> {
+  const [server, browser] = await Promise.all([
+    startStandIn({webDir}),
+    chromium.launch(launchOptions),
+  ]);
+  try {
+    const sample = await seedSample(server, size);
+    const open = async ({
+      width = 390,
+      language = 'en',
+      dark = false,
+      role = 'owner',
+    }: View = {}) => {
+      const context = await browser.newContext({
+        ...windowOf(width),
+        baseURL: server.url,
+        locale: language,
+        colorScheme: dark ? 'dark' : 'light',
+        serviceWorkers: 'block',
+      });
+      context.on('weberror', thrown => console.error(thrown.error()));
+      context.on(
+        'console',
+        line => line.type() === 'error' && console.error(line.text()),
+      );
+      const app = new App(await context.newPage());
+      await new SignInPage(app, server).enter(
+        sample.staff[role].user.email,
+        sample.stall.name,
+      );
+      return app;
+    };
+    await visit({open, sample, server});
+  } finally {
+    await browser.close();
+    await server.stop();
+  }
+}
