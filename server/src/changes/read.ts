@@ -145,7 +145,9 @@ export const readChanges = (
         products,
         salesDays,
       },
-      fundAccounts: accounts.map(account => fundAccountFor(roles, account)),
+      fundAccounts: can(roles, 'accounts.names')
+        ? accounts.map(account => fundAccountFor(roles, account))
+        : [],
       contacts: contacts.flatMap(contact => contactFor(roles, contact) ?? []),
       truckloads: [...truckloads, ...others].map(row =>
         truckloadFor(roles, toTruckload(row)),
