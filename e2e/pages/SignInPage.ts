@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type {StandIn} from '@steelyard/dev';
 import type {App} from './App';
 
@@ -13,7 +14,13 @@ export class SignInPage {
     await this.app.field(/^(Email|邮箱)$/).fill(email);
     await this.app.press(/^(Send code|发送验证码)$/);
     await this.codeBoxes.waitFor();
-    return this.server.mail.codeFor(email);
+    return this.mailedCode(email);
+  }
+
+  mailedCode(email: string): string {
+    const code = this.server.mail.codeFor(email);
+    assert(code, `No code was mailed to ${email}.`);
+    return code;
   }
 
   get codeBoxes() {

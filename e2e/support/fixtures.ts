@@ -44,7 +44,6 @@ async function prepare(
 
 export const test = base.extend<Fixtures, {server: StandIn}>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await startStandIn({webDir});
       await provide(server);
@@ -53,7 +52,6 @@ export const test = base.extend<Fixtures, {server: StandIn}>({
     {scope: 'worker', timeout: 120_000},
   ],
   baseURL: ({server}, provide) => provide(server.url),
-  // eslint-disable-next-line no-empty-pattern -- As above.
   pageFaults: async ({}, provide) => {
     const faults: string[] = [];
     await provide(faults);

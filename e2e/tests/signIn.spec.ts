@@ -61,7 +61,7 @@ test('a wrong code, no signal and an expired code each have their own message, a
 
   await app.press('Send a new code');
   await expect(page.getByRole('timer')).toBeVisible();
-  await signIn.codeBoxes.fill(server.mail.codeFor(email));
+  await signIn.codeBoxes.fill(signIn.mailedCode(email));
   await expect(app.text('No stall yet')).toBeVisible();
 });
 

@@ -1,11 +1,14 @@
-import {Input as ElementsInput} from '@rneui/themed';
+import {
+  Input as ElementsInput,
+  type InputProps as ElementsInputProps,
+} from '@rneui/themed';
 import {limits} from '@steelyard/ledger';
 import {
   useState,
-  type ComponentProps,
   type ReactElement,
   type ReactNode,
   type Ref,
+  type RefObject,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInputProps} from 'react-native';
@@ -86,7 +89,7 @@ export function Input({
   return (
     <Labelled {...{label, hint, error, grow, labelHidden}}>
       <ElementsInput
-        ref={ref as ComponentProps<typeof ElementsInput>['ref']}
+        ref={ref as RefObject<TextInput & ElementsInputProps>}
         aria-label={label}
         aria-invalid={Boolean(error)}
         inputContainerStyle={[
