@@ -14,7 +14,7 @@ const held =
   'product_id AS "productId", truckload_id AS "truckloadId", qty_milli AS "qtyMilli", value_cents AS "valueCents"';
 
 export const selectHeld = statement<Held>(
-  `SELECT ${held} FROM lots WHERE stall_id = $1`,
+  `SELECT ${held} FROM lots WHERE stall_id = $1 ORDER BY product_id, source_id`,
 );
 
 const selectMoves = statement<Held & Keyed & Pick<Move, 'reason'>>(`
