@@ -5,6 +5,8 @@ import {
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {Calendar} from '../components/dates/Calendar';
+import {SheetsProvider} from '../screens/main/sheets';
+import {loadRenderer} from '../services/sheets';
 import {useWide} from '../theme';
 import {keysOf, loadSpeller} from '../utils';
 import {guarded} from './guarded';
@@ -28,6 +30,7 @@ function usePreload() {
       void Promise.allSettled([
         ...parts.map(part => part.preload()),
         loadSpeller(),
+        loadRenderer(),
       ]);
     }, preloadAfterMs);
     return () => clearTimeout(timer);
@@ -49,19 +52,21 @@ export function StallNavigator({followAddress, onReady}: Props) {
       linking={linking}
       initialState={followAddress ? undefined : atHome}
       onReady={onReady}>
-      <Tabs.Navigator
-        tabBar={tabBar}
-        backBehavior="fullHistory"
-        screenOptions={{
-          headerShown: false,
-          tabBarPosition: wide ? 'left' : 'bottom',
-        }}>
-        {keysOf(tabs).map(tab => (
-          <Tabs.Screen key={tab} name={stackOf(tab)}>
-            {() => <TabStack tab={tab} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <SheetsProvider>
+        <Tabs.Navigator
+          tabBar={tabBar}
+          backBehavior="fullHistory"
+          screenOptions={{
+            headerShown: false,
+            tabBarPosition: wide ? 'left' : 'bottom',
+          }}>
+          {keysOf(tabs).map(tab => (
+            <Tabs.Screen key={tab} name={stackOf(tab)}>
+              {() => <TabStack tab={tab} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </SheetsProvider>
     </NavigationContainer>
   );
 }

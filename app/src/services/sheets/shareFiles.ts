@@ -9,6 +9,8 @@ import {Buffer} from 'buffer';
 import Share from 'react-native-share';
 import {safeFileName, type SharedFile} from './file';
 
+export const sharesByDownload: boolean = false;
+
 /** Opens the phone's share sheet. Closing it without a choice is no failure. */
 export async function shareFiles(files: readonly SharedFile[]): Promise<void> {
   const folder = `${CachesDirectoryPath}/shared`;

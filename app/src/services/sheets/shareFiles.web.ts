@@ -1,5 +1,7 @@
 import {safeFileName, type SharedFile} from './file';
 
+export const sharesByDownload: boolean = true;
+
 /** Safari reads the file some time after the click. */
 const keepMs = 60_000;
 

@@ -55,3 +55,8 @@ export const lineCells: Record<Paper, number> = {58: 32, 80: 48, page: 72};
 
 export const sheetName = ({title, subtitle}: Sheet): string =>
   subtitle ? `${title} ${subtitle}` : title;
+
+/** Those of a sheet's rows, marks or notes whose condition held. */
+export const present = <Item>(
+  ...items: (Item | false | null | undefined)[]
+): Item[] => items.filter((item): item is Item => Boolean(item));

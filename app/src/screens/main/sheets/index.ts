@@ -1,0 +1,3 @@
+export {useHandoverSheet} from './handoverSheet';
+export {SheetsProvider, useSheets} from './SheetsProvider';
+export {useTicketSheet} from './ticketSheet';

@@ -1,0 +1,2 @@
+/* eslint-env jest */
+module.exports = {open: jest.fn(async () => ({success: true}))};
