@@ -5,6 +5,7 @@ import {
   type Activity,
 } from '@steelyard/ledger';
 import * as z from 'zod';
+import {boundsOf} from '../books/range';
 import {statement} from '../db/sql';
 import {readCursor, toPage} from '../http/paging';
 import {route} from '../http/route';
@@ -33,8 +34,7 @@ export const activityRoutes = [
       params.stallId,
       query.userId,
       query.kind,
-      query.from ?? '-infinity',
-      query.to ?? 'infinity',
+      ...boundsOf(query),
       ...(readCursor(sortKey, query.cursor) ?? ['infinity', 0, '']),
       query.limit + 1,
     );

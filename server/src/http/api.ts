@@ -1,6 +1,7 @@
 import {
   can,
   field,
+  forbidden,
   parseOrRefuse,
   Refusal,
   type Endpoint,
@@ -12,7 +13,6 @@ import {routes} from '../routes';
 import type {Services} from '../services';
 import {bodyReader} from './body';
 import {answerFailure} from './failure';
-import {forbidden} from './problem';
 import type {Route} from './route';
 
 const pathIds = z.record(z.string(), field.id);

@@ -23,12 +23,6 @@ export function found<Row>(row: Row | null | undefined): Row {
 export const forbidden = (): Refusal =>
   new Refusal('forbidden', 'You have no role in this stall that allows this.');
 
-export const idReused = (): Refusal =>
-  new Refusal(
-    'id_reused',
-    'This id was already used for something else. Send a new one.',
-  );
-
 /** For a fault of the request as a whole, which no one field has. */
 export const unreadable = (message: string): Refusal =>
   new Refusal('invalid', message, {

@@ -16,7 +16,7 @@ const roleNames: Record<Language, Record<Role, string>> = {
     cashier: 'Cashier',
     stock: 'Stock keeper',
   },
-  zh: {owner: '老板', sales: '销售员', cashier: '收银员', stock: '库管员'},
+  zh: {owner: '老板', sales: '开单员', cashier: '收银员', stock: '库管'},
 };
 
 export function codeMail(language: Language, code: string): Wording {

@@ -1,5 +1,6 @@
 import {
   can,
+  forbidden,
   invalid,
   type Member,
   type MemberRequest,
@@ -11,17 +12,18 @@ import {quotas} from '../auth/quotas';
 import {spend} from '../auth/throttle';
 import {findAccount, readAccount} from '../auth/users';
 import {statement} from '../db/sql';
-import {forbidden, found, idReused} from '../http/problem';
+import {found} from '../http/problem';
 import {deliver} from '../mail/deliver';
 import {inviteMail} from '../mail/texts';
 import type {Services} from '../services';
 import {readStall} from '../stalls/rows';
+import {isReplay} from '../writer/group';
 import {requestHash} from '../writer/requestHash';
 import {findMember} from './rows';
 
-const findSameRequest = statement(
-  'SELECT id FROM members WHERE stall_id = $1 AND id = $2 AND created_by = $3 AND request_hash = $4',
-);
+const findEarlier = statement<{createdBy: string; requestHash: string}>(`
+  SELECT created_by AS "createdBy", request_hash AS "requestHash"
+  FROM members WHERE stall_id = $1 AND id = $2`);
 
 const insertInvite = statement(`
   INSERT INTO members (stall_id, id, invite_email, roles, status,
@@ -43,7 +45,8 @@ function storeInvite(
   const {id, inviteEmail: email, roles} = request;
   const hash = requestHash(request);
   return writer.change(stallId, async (tx, seq) => {
-    if ((await findSameRequest(tx, stallId, id, userId, hash)).length > 0) {
+    const [earlier] = await findEarlier(tx, stallId, id);
+    if (isReplay(earlier, userId, hash)) {
       return null;
     }
     if (!can(held, 'stall.manage')) {
@@ -61,9 +64,7 @@ function storeInvite(
       seq,
     );
     if (!inserted) {
-      throw (await findMember(tx, stallId, id))
-        ? idReused()
-        : invalid('inviteEmail', 'already_member');
+      throw invalid('inviteEmail', 'already_member');
     }
     await spend({db: tx, now}, quotas.invites(userId));
     const stall = await readStall(tx, stallId, held);

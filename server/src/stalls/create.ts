@@ -8,8 +8,8 @@ import {
 import type * as z from 'zod';
 import {readAccount} from '../auth/users';
 import {inTransaction, statement} from '../db/sql';
-import {idReused} from '../http/problem';
 import type {Resources} from '../services';
+import {idReused} from '../writer/group';
 import {requestHash} from '../writer/requestHash';
 import {readStall} from './rows';
 

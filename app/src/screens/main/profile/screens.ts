@@ -1,5 +1,4 @@
 import type {Screens} from '../../../navigation/types';
-import {unbuilt} from '../../../navigation/unbuilt';
 
 export type ProfileParams = {
   ProfileName: undefined;
@@ -8,7 +7,7 @@ export type ProfileParams = {
 };
 
 export const profileScreens: Screens<ProfileParams> = {
-  ProfileName: {path: 'name', load: unbuilt},
-  Password: {path: 'password', load: unbuilt},
-  Devices: {path: 'devices', load: unbuilt},
+  ProfileName: {path: 'name', load: () => import('./NameScreen')},
+  Password: {path: 'password', load: () => import('./PasswordScreen')},
+  Devices: {path: 'devices', load: () => import('./DevicesScreen')},
 };

@@ -1,0 +1,117 @@
+import {activityKinds, type ActivityKind} from '@steelyard/ledger';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Chip,
+  Chips,
+  Empty,
+  FilterBar,
+  List,
+  Picker,
+  RangeFilter,
+  Screen,
+} from '../../../components';
+import type {RouteProps} from '../../../navigation';
+import {usePages, usePeople, usePerson} from '../../../store/hooks';
+import type {DayRange} from '../../../utils';
+import {ActivityRow} from './ActivityRow';
+
+function PersonFilter({
+  value,
+  onChange,
+}: {
+  value?: string;
+  onChange: (userId?: string) => void;
+}) {
+  const {t} = useTranslation();
+  const people = usePeople();
+  const chosen = usePerson(value);
+  const [picking, setPicking] = useState(false);
+  const items = useMemo(
+    () => people.map(person => ({...person, name: person.displayName})),
+    [people],
+  );
+  return (
+    <>
+      <Chip
+        icon="account-outline"
+        label={chosen?.displayName ?? t('staff.activity.everyone')}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <Picker
+          title={t('staff.activity.person')}
+          items={items}
+          describe={({active}) => ({
+            value: active ? undefined : t('staff.removed'),
+          })}
+          noneLabel={t('staff.activity.everyone')}
+          onPick={person => onChange(person?.id)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function ActivityScreen({
+  route,
+  navigation,
+}: RouteProps<'Activity'>) {
+  const {t} = useTranslation();
+  const userId = route.params?.userId;
+  const setUserId = (id?: string) => navigation.setParams({userId: id});
+  const [range, setRange] = useState<DayRange>({});
+  const [kind, setKind] = useState<ActivityKind>();
+  const activity = usePages('listActivity', {query: {...range, userId, kind}});
+  const showAll = () => {
+    setUserId(undefined);
+    setRange({});
+    setKind(undefined);
+  };
+  return (
+    <Screen
+      title={t('staff.activity.title')}
+      scroll={false}
+      top={
+        <>
+          <FilterBar>
+            <RangeFilter allowAll value={range} onChange={setRange} />
+            <PersonFilter value={userId} onChange={setUserId} />
+          </FilterBar>
+          <Chips
+            label={t('staff.activity.kind')}
+            options={[
+              {value: undefined, label: t('common.all')},
+              ...activityKinds.map(value => ({
+                value,
+                label: t(`staff.activity.kinds.${value}`),
+              })),
+            ]}
+            value={kind}
+            onChange={setKind}
+          />
+        </>
+      }>
+      <List
+        items={activity.items}
+        paging={activity}
+        keyOf={entry => entry.id}
+        renderItem={entry => <ActivityRow entry={entry} />}
+        empty={
+          <Empty
+            icon="shield-check-outline"
+            title={t('staff.activity.none')}
+            message={t('staff.activity.hint')}
+            action={
+              Boolean(userId ?? kind ?? range.from) && {
+                label: t('staff.activity.showAll'),
+                onPress: showAll,
+              }
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
