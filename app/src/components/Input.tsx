@@ -11,7 +11,7 @@ import {
   type RefObject,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type TextInputProps} from 'react-native';
+import {View, type TextInput, type TextInputProps} from 'react-native';
 import {space, themedStyles} from '../theme';
 import {IconButton} from './buttons';
 import {Icon, type IconName} from './Icon';
@@ -93,7 +93,7 @@ export function Input({
         aria-label={label}
         aria-invalid={Boolean(error)}
         inputContainerStyle={[
-          focused && styles.focused,
+          focused && (error ? styles.focusedAtFault : styles.focused),
           Boolean(error) && styles.atFault,
         ]}
         leftIcon={icon && <Icon name={icon} />}
@@ -160,6 +160,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.primary,
     boxShadow: `inset 0 0 0 1px ${colors.primary}`,
   },
+  focusedAtFault: {boxShadow: `inset 0 0 0 1px ${colors.error}`},
   atFault: {borderColor: colors.error},
   unit: {paddingRight: space.md},
 }));

@@ -49,9 +49,10 @@ export function Button({
       loadingProps={{color: colors[ink], 'aria-hidden': true}}
       disabled={disabled}
       containerStyle={[styles.focusRoom, grow && styles.grow]}
-      buttonStyle={
-        kind === 'outline' && [styles.outline, {borderColor: colors[tone]}]
-      }
+      buttonStyle={[
+        kind === 'outline' && styles.outline,
+        {borderColor: colors[tone]},
+      ]}
       titleStyle={{color: colors[ink]}}>
       {icon && <Icon name={icon} size={20} color={disabled ? 'muted' : ink} />}
       {label}

@@ -49,7 +49,7 @@ export interface TableRow {
 
 const digitPx = 8.2;
 const leastFigureChars = 6;
-const leastNamePx = 72;
+const leastNamePx = 56;
 
 /** A name, then figures. Figures never wrap: a table too wide for its place scrolls sideways. */
 export function Table({

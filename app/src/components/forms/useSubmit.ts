@@ -47,8 +47,11 @@ export function useSubmit<Values extends FieldValues, Checked>(
     })(),
   );
 
-  // The field at fault may be scrolled out of sight, so its reason is repeated by Save.
   const fault = firstError(errors);
+  // A value that has no field on screen has its reason given by Save.
+  const advice =
+    fault &&
+    (fault.ref ? t('common.checkMarked') : t(`reasons.${reasonOf(fault)}`));
   const refused =
     error && toApiError(error).fields.length === 0
       ? errorText(error)
@@ -60,8 +63,6 @@ export function useSubmit<Values extends FieldValues, Checked>(
     changed: Object.keys(dirtyFields).length > 0,
     /** Why Save failed, where no field is at fault. */
     refused,
-    failure: fault
-      ? t('common.notSaved', {reason: t(`reasons.${reasonOf(fault)}`)})
-      : refused,
+    failure: advice ? t('common.notSaved', {reason: advice}) : refused,
   };
 }
