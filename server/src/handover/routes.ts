@@ -4,6 +4,7 @@ import {
   countMoment,
   dayOf,
   endpoints,
+  forbidden,
   invalid,
   recordFor,
   type AccountKind,
@@ -13,7 +14,7 @@ import {cutOf} from '../books/cut';
 import {people} from '../changes/sql';
 import {inSnapshot, statement, type Db} from '../db/sql';
 import {ownerAccountIds} from '../fundAccounts/rows';
-import {forbidden, found} from '../http/problem';
+import {found} from '../http/problem';
 import {route} from '../http/route';
 import {readRecords} from '../records/rows';
 import {readStall} from '../stalls/rows';

@@ -20,9 +20,6 @@ export function found<Row>(row: Row | null | undefined): Row {
   return row;
 }
 
-export const forbidden = (): Refusal =>
-  new Refusal('forbidden', 'You have no role in this stall that allows this.');
-
 /** For a fault of the request as a whole, which no one field has. */
 export const unreadable = (message: string): Refusal =>
   new Refusal('invalid', message, {

@@ -3,12 +3,13 @@ import {
   can,
   canSeeBalance,
   contactGroup,
+  forbidden,
   invalid,
   type ContactKind,
   type Role,
 } from '@steelyard/ledger';
 import {statement, type Db} from '../db/sql';
-import {forbidden, found} from '../http/problem';
+import {found} from '../http/problem';
 import {readTruckload} from '../truckloads/list';
 
 /** Whose statement it is. */

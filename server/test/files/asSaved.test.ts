@@ -24,7 +24,7 @@ const saved = {
     'sep=;\nNAME;phone no.;Opening_Balance\n老王;13800138000;1.234,50\n李姐;05361234567;-80',
   'with a title, empty rows, formats and totals': () =>
     '客户,,,\n截至1月7日,,,\n,,,\n序号,客户名称,联系电话,欠款（元）\n1, 老王 ,="13800138000","¥1,234.50"\n,,,\n2,李姐,\'05361234567,(￥８０)\n合 计,,,"1,154.50"\n制表人：小张,,,',
-  'with an unlabelled total': () => `${clean},,1154.50`,
+  'with a rule and an unlabelled total': () => `${clean}-----\n,,1154.50`,
   'as a workbook': () =>
     xlsx({
       说明: [['年底对账用']],
@@ -63,8 +63,12 @@ stallCase(
   'a column that is not understood is named, not guessed at',
   async s => {
     expect(
-      await preview(s, '姓名,地址,欠款(万元)\n老王,东街,1.5'),
+      await preview(
+        s,
+        '姓名,地址,欠款(万元),备注,说明\n老王,东街,1.5,食堂,月结',
+      ),
     ).toMatchObject({
+      rows: [{note: '食堂; 月结'}],
       ignoredColumns: ['地址', '欠款(万元)'],
       openingCents: 0,
     });
@@ -77,6 +81,7 @@ stallCase('a file that cannot be read is refused with its cause', async s => {
     ['no_header', ''],
     ['no_header', '老王,13800138000,80'],
     ['repeated_column', 'Name,Balance,欠款\nP,1,2'],
+    ['unknown_encoding', Buffer.from('Name\nJosé Ruiz', 'latin1')],
     ['open_quote', 'Name,Balance\n"P,1\nQ,2'],
     ['several_sheets', await xlsx({客户: list, 供应商: list})],
     ['unreadable', (await xlsx({list})).subarray(0, 900)],

@@ -13,6 +13,7 @@ async function decode(bytes: Buffer): Promise<string> {
   // With more to choose from, a file of a few Chinese names is often taken for Big5 or Latin.
   const {encoding} = chardet.detect(bytes, {
     includeEncodings: ['utf-8', 'utf-8-sig', 'utf-16', 'gb18030'],
+    noMatchEncoding: 'utf-8',
     maxBytes: importLimits.bytes,
   });
   try {

@@ -8,7 +8,7 @@ import {readCsv} from './csv';
 import {badFile, tooLarge} from './faults';
 import {findHeader, type Header, type SheetRow} from './header';
 import {decimalMarkOf, type DecimalMark} from './numbers';
-import {isFooter, kindNamed} from './vocabulary';
+import {bare, isFooter, kindNamed} from './vocabulary';
 import {isZip, readXlsx} from './xlsx';
 
 export interface TableRow {
@@ -48,7 +48,8 @@ async function findList(bytes: Buffer, list: ImportList) {
 
 function refuseRepeats({columns, cells}: Header) {
   const repeated = columns.find(
-    (column, index) => column && columns.indexOf(column) < index,
+    (column, index) =>
+      column && column !== 'note' && columns.indexOf(column) < index,
   );
   if (repeated) {
     throw badFile(
@@ -56,6 +57,18 @@ function refuseRepeats({columns, cells}: Header) {
       cells.filter((_, index) => columns[index] === repeated).join(', '),
     );
   }
+}
+
+/** Several columns of notes make one note. */
+function byColumn({columns}: Header, cells: string[]) {
+  const found: TableRow['cells'] = {};
+  cells.forEach((cell, index) => {
+    const column = columns[index];
+    if (column && cell) {
+      found[column] = found[column] ? `${found[column]}; ${cell}` : cell;
+    }
+  });
+  return found;
 }
 
 export async function readTable(
@@ -67,6 +80,7 @@ export async function readTable(
   const body = sheet.rows.filter(
     ({row, cells}) =>
       row > header.row &&
+      cells.some(bare) &&
       header.cells.some((cell, index) => cell !== (cells[index] ?? '')) &&
       !isFooter(cells.find(Boolean) ?? ''),
   );
@@ -80,11 +94,7 @@ export async function readTable(
   );
   const rows = body.map(({row, cells}): TableRow => ({
     row,
-    cells: Object.fromEntries(
-      header.columns.flatMap((column, index) =>
-        column ? [[column, cells[index]]] : [],
-      ),
-    ),
+    cells: byColumn(header, cells),
     overflows: cells.length > width && !(allTrail && body.length > 1),
   }));
   const figures = rows.flatMap(({cells}) => [
