@@ -74,12 +74,36 @@ export function momentAt(date: string, time: string, timeZone: string): string {
 const datesAhead = ({dayStartsAt}: Calendar) =>
   dayStartsAt >= '12:00' ? 1 : 0;
 
+const knownStarts = new Map<string, {startMs: number; day: string}>();
+const mostKnownStarts = 1_000;
+
+/** The trading day that starts on a date. Remembered, since asking a time zone is slow. */
+function dayStarting(dateMs: number, calendar: Calendar) {
+  const {dayStartsAt, timeZone} = calendar;
+  const key = `${dateMs / dayMs} ${dayStartsAt} ${timeZone}`;
+  if (!knownStarts.has(key)) {
+    if (knownStarts.size === mostKnownStarts) {
+      knownStarts.clear();
+    }
+    const date = toMoment(dateMs).split('T')[0]!;
+    knownStarts.set(key, {
+      startMs: Date.parse(momentAt(date, dayStartsAt, timeZone)),
+      day: addDays(date, datesAhead(calendar)),
+    });
+  }
+  return knownStarts.get(key)!;
+}
+
+/** The last day to have started: by the moment, as clocks that go back show an hour twice. */
 export function dayOf(moment: string, calendar: Calendar): string {
-  const {date} = wallClock(moment, calendar.timeZone);
-  // By the moment, not the time shown: clocks that go back show an hour twice.
-  const start = momentAt(date, calendar.dayStartsAt, calendar.timeZone);
-  const startedYesterday = Date.parse(moment) < Date.parse(start) ? 1 : 0;
-  return addDays(date, datesAhead(calendar) - startedYesterday);
+  const epochMs = Date.parse(moment);
+  // No zone is a whole day ahead of UTC.
+  for (let dateMs = Math.ceil(epochMs / dayMs) * dayMs; ; dateMs -= dayMs) {
+    const {startMs, day} = dayStarting(dateMs, calendar);
+    if (startMs <= epochMs) {
+      return day;
+    }
+  }
 }
 
 /** The last millisecond of a trading day. */

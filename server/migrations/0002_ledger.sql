@@ -124,6 +124,8 @@ CREATE UNIQUE INDEX tickets_by_number ON records (stall_id, ((body -> 'number'):
   WHERE kind = 'ticket';
 CREATE INDEX tickets_by_slip_code ON records (stall_id, (body ->> 'slipCode') COLLATE "C")
   WHERE kind = 'ticket';
+CREATE INDEX purchases_by_type ON records (stall_id, (body ->> 'type'), day, occurred_at, seq)
+  WHERE kind = 'purchase';
 CREATE INDEX openings_by_subject
   ON records (stall_id, coalesce(body ->> 'contactId', body ->> 'accountId', body ->> 'productId'))
   WHERE kind = 'opening';
@@ -196,6 +198,8 @@ CREATE TABLE stock_moves (
 CREATE INDEX stock_moves_by_product ON stock_moves (stall_id, product_id, day, at, place, seq, n);
 CREATE INDEX stock_moves_by_truckload ON stock_moves (stall_id, truckload_id, day, at, place, seq, n)
   WHERE truckload_id IS NOT NULL;
+CREATE INDEX stock_moves_bought ON stock_moves (stall_id, product_id, day, at, place)
+  WHERE reason = 'purchase' AND NOT reverses;
 CREATE INDEX stock_moves_arrivals ON stock_moves (stall_id, product_id, seq, n)
   WHERE reason IN ('purchase', 'opening', 'transfer_in') AND NOT reverses;
 
@@ -249,6 +253,7 @@ CREATE TABLE activity (
   detail jsonb NOT NULL,
   PRIMARY KEY (stall_id, day, seq, kind)
 );
+CREATE INDEX activity_by_kind ON activity (stall_id, kind, day, seq);
 CREATE INDEX activity_by_user ON activity (stall_id, user_id, day, seq, kind);
 
 CREATE FUNCTION refuse_rewrite() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -291,6 +296,9 @@ CREATE TABLE items (
   PRIMARY KEY (stall_id, id)
 );
 CREATE INDEX items_open ON items (stall_id, customer_id, side, rank, at, place, id) WHERE open_cents > 0;
+CREATE INDEX tickets_owing ON items (stall_id, day, at, place) WHERE record_kind = 'ticket' AND open_cents > 0;
+CREATE INDEX tickets_at_zero ON items (stall_id, day, at, place, customer_id)
+  WHERE record_kind = 'ticket' AND standing_cents = 0;
 CREATE INDEX items_changed ON items (stall_id, changed_seq);
 
 -- Postings summed by day; `subject_id` is the nil UUID in books without subjects.
@@ -314,8 +322,7 @@ CREATE TABLE sales_days (
   consigned_cents bigint NOT NULL,
   changed_seq bigint NOT NULL,
   PRIMARY KEY (stall_id, day)
-);
-CREATE INDEX sales_days_changed ON sales_days (stall_id, changed_seq);
+) WITH (fillfactor = 70);
 
 -- The same by product, own and consigned goods together. What is sold is positive.
 CREATE TABLE product_days (
@@ -323,9 +330,12 @@ CREATE TABLE product_days (
   product_id uuid NOT NULL,
   qty_milli bigint NOT NULL,
   net_cents bigint NOT NULL,
+  -- The sum of all moves of the product's own lot, sales or not.
+  own_milli bigint NOT NULL,
   day date NOT NULL,
   PRIMARY KEY (stall_id, day, product_id)
 ) WITH (fillfactor = 70);
+CREATE INDEX product_days_by_product ON product_days (stall_id, product_id, day);
 
 CREATE TABLE approvals (
   stall_id uuid NOT NULL REFERENCES stalls,
@@ -347,3 +357,13 @@ CREATE TABLE approvals (
 );
 CREATE INDEX approvals_in_order ON approvals (stall_id, seq);
 CREATE INDEX approvals_changed ON approvals (stall_id, changed_seq);
+
+-- One plan serves every stall. So the planner must not count on `stall_id` to narrow
+-- these down to an average stall's few rows: the biggest stall has thousands.
+ALTER TABLE contacts ALTER stall_id SET (n_distinct = 1);
+ALTER TABLE products ALTER stall_id SET (n_distinct = 1);
+ALTER TABLE truckloads ALTER stall_id SET (n_distinct = 1);
+ALTER TABLE lots ALTER stall_id SET (n_distinct = 1);
+ALTER TABLE counts ALTER stall_id SET (n_distinct = 1);
+-- Sorting bodies is most of the work of ANALYZE, and no query compares them.
+ALTER TABLE records ALTER body SET STATISTICS 0;

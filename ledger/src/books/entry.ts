@@ -120,15 +120,15 @@ export class Entry {
 
   private placed<Line>(line: Line, where: Position | Count): Placed<Line> {
     const corrected = 'subject' in where ? where : null;
-    return {
-      ...line,
+    // Several times quicker than a spread that is followed by new fields.
+    return Object.assign({}, line, {
       day: where.day,
       at: where.at,
       place: where.place,
       recordId: corrected?.recordId ?? this.id,
       createdBy: corrected?.createdBy ?? this.context.author.userId,
       causeId: corrected && this.id,
-    };
+    });
   }
 
   private addToBalances(posting: Posting): void {

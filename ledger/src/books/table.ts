@@ -39,7 +39,10 @@ export class Table<Row extends object> {
     this.before.clear();
   }
 
-  changed(): Row[] {
-    return [...this.changedKeys].map(key => this.rows.get(key)!);
+  /** The rows that have changed since they were last taken. */
+  takeChanged(): Row[] {
+    const rows = [...this.changedKeys].map(key => this.rows.get(key)!);
+    this.changedKeys.clear();
+    return rows;
   }
 }

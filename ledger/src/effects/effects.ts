@@ -48,13 +48,16 @@ export const truckloadSide = (truckloadId: string, known: Known): Side => ({
   truckloadId,
 });
 
+const postingTo = (
+  {book, subjectId, truckloadId}: Side,
+  part: Posting['part'],
+  cents: number,
+): Posting => ({book, subjectId, truckloadId, part, cents});
+
 /** Two postings that sum to zero. */
 export const flow = (
   part: Posting['part'],
   cents: number,
   from: Side,
   to: Side,
-): Posting[] => [
-  {...to, part, cents},
-  {...from, part, cents: 0 - cents},
-];
+): Posting[] => [postingTo(to, part, cents), postingTo(from, part, 0 - cents)];

@@ -27,15 +27,19 @@ export function priceTicket(
   return {
     customerId: request.customerId,
     lines: request.lines.map((line, index) => ({
-      ...line,
-      ...lotOf(line, known),
+      productId: line.productId,
+      truckloadId: lotOf(line, known).truckloadId,
+      qty: line.qty,
+      weighing: line.weighing,
+      unitPriceCents: line.unitPriceCents,
       lineCents: totals[index]!,
       netCents: totals[index]! - shares[index]!,
     })),
     discountCents: request.discountCents,
     totalCents: sum(totals) - request.discountCents,
     payments: request.payments.map((payment, index) => ({
-      ...payment,
+      accountId: payment.accountId,
+      cents: payment.cents,
       receiptId: derivedId(request.id, index),
     })),
   };

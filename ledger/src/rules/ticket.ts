@@ -38,9 +38,9 @@ export function postTicket(context: Context, request: TicketRequest): Entry[] {
     entry.notices.push({kind: 'discount', cents: ticket.discountCents});
   }
   entry.body = {
-    ...ticket,
     number,
     slipCode: slipCode(entry.id),
+    ...ticket,
   } satisfies Body<'ticket'>;
 
   const receipts = paidNowReceipts(request, ticket).map(receipt =>

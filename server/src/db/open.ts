@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 import {Failure, reasonOf} from '../failure';
 import {openEmbedded} from './embedded/open';
+import {plannerSettings} from './planner';
 import {createPool, type Database} from './pool';
 
 export type Location =
@@ -13,7 +14,9 @@ async function openPostgres(url: string, log: Logger): Promise<Database> {
     {
       connectionString: url,
       application_name: 'steelyard',
-      options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+      options: ['TimeZone=UTC', 'DateStyle=ISO', ...plannerSettings]
+        .map(setting => `-c ${setting}`)
+        .join(' '),
       connectionTimeoutMillis: 15_000,
       idleTimeoutMillis: 300_000,
       keepAlive: true,

@@ -10,24 +10,24 @@ import {statement, type Db} from '../db/sql';
 
 export interface RecordRow extends RecordHead {
   recordKind: RecordKind;
-  body: {totalCents: number; amountCents: number};
-  voidId: string | null;
-  voidSeq: number;
-  voidDay: string;
-  voidAt: string;
-  voidBy: string;
+  body: {totalCents?: number; amountCents?: number};
   standingCents: number | null;
   openCents: number | null;
   /** A ticket's `paidBy`, or the `allocations` of a receipt or write-off. */
   links: Ticket['paidBy'] | CashEntry['allocations'] | null;
 }
 
+/** SQL for a moment as the API spells it, for use inside JSON. */
+export const asMoment = (column: string) =>
+  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** Selects each record `r` of `source` with what later records did to it. */
 export const selectRecords = (source = 'records') => `
   SELECT r.id, r.stall_id AS "stallId", r.seq, r.kind AS "recordKind", r.day,
     r.occurred_at AS "occurredAt", r.created_at AS "createdAt", r.created_by AS "createdBy",
     r.approved_by AS "approvedBy", r.body,
-    v.id AS "voidId", v.seq AS "voidSeq", v.day AS "voidDay", v.occurred_at AS "voidAt", v.created_by AS "voidBy",
+    CASE WHEN v.id IS NOT NULL THEN json_build_object('id', v.id, 'seq', v.seq, 'day', v.day,
+      'occurredAt', ${asMoment('v.occurred_at')}, 'createdBy', v.created_by) END AS voided,
     v.body ->> 'reason' AS "voidReason",
     i.standing_cents AS "standingCents", i.open_cents AS "openCents",
     CASE
@@ -36,7 +36,7 @@ export const selectRecords = (source = 'records') => `
         SELECT json_agg(json_build_object(
           'recordId', c.id, 'recordKind', c.record_kind, 'accountId', c.account_id,
           'cents', a.cents, 'against', a.against, 'createdBy', c.created_by,
-          'occurredAt', to_char(c.at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+          'occurredAt', ${asMoment('c.at')}
         ) ORDER BY c.at, c.place)
         FROM (
           SELECT credit_id, against, sum(cents) AS cents FROM allocations
@@ -57,32 +57,14 @@ export const selectRecords = (source = 'records') => `
   LEFT JOIN LATERAL (SELECT * FROM items WHERE stall_id = r.stall_id AND id = r.id LIMIT 1) i ON true`;
 
 export function toRecord(row: RecordRow): AnyRecord {
-  const {
-    body,
-    voidId,
-    voidSeq,
-    voidDay,
-    voidAt,
-    voidBy,
-    standingCents,
-    openCents,
-    links,
-    ...head
-  } = row;
-  const voided = voidId
-    ? {
-        id: voidId,
-        seq: voidSeq,
-        day: voidDay,
-        occurredAt: voidAt,
-        createdBy: voidBy,
-      }
-    : null;
-  const record = {...head, voided, ...body};
+  const {body, standingCents, openCents, links, ...head} = row;
+  const {totalCents = 0, amountCents = 0} = body;
+  const {voided} = head;
+  const record = Object.assign(head, body);
   if (head.recordKind === 'ticket') {
     const paidCents = standingCents! - openCents!;
     const status = ticketStatus({
-      totalCents: body.totalCents,
+      totalCents,
       paidCents,
       voided,
     });
@@ -93,7 +75,7 @@ export function toRecord(row: RecordRow): AnyRecord {
   ) {
     const returnedCents = voided
       ? 0
-      : body.amountCents - (standingCents ?? body.amountCents);
+      : amountCents - (standingCents ?? amountCents);
     Object.assign(record, {allocations: links ?? [], returnedCents});
   }
   // The body is the ledger's own, stored as it was posted.

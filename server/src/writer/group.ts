@@ -1,7 +1,13 @@
-import {post, Refusal, type Context, type Entry} from '@steelyard/ledger';
+import {
+  post,
+  Refusal,
+  type Context,
+  type Entry,
+  type WorkingSet,
+} from '@steelyard/ledger';
 import type {PoolClient} from 'pg';
 import {loadNamed, nameTasks, type Locked, type Task} from './load';
-import {lockStalls, posted, type Posted} from './loadSql';
+import {lockStalls, type Posted} from './loadSql';
 import {Named} from './named';
 import {findPartner, loadPartner} from './partner';
 import {readReplies} from './replies';
@@ -48,13 +54,8 @@ async function lockAndLoad(
     stall: () => stalls.then(rows => rows.find(row => row.id === id)!),
   });
   const named = new Named();
-  const [, earlier, books] = await Promise.all([
+  const [, {books, posted}] = await Promise.all([
     stalls,
-    posted(
-      tx,
-      stallId,
-      tasks.map(task => task.command.request.id),
-    ),
     nameTasks(locked(stallId), named, tasks).then(first =>
       loadNamed(locked(stallId), named, tasks, first),
     ),
@@ -66,14 +67,21 @@ async function lockAndLoad(
       {...tasks[0]!, author: other.author},
       books,
     ));
-  return {books, partner, known: new Map(earlier.map(row => [row.id, row]))};
+  return {books, partner, known: new Map(posted.map(row => [row.id, row]))};
 }
+
+type Result = Entry[] | Refusal;
+
+const entriesIn = (books: WorkingSet, results: Result[]) =>
+  results
+    .flatMap(result => (result instanceof Refusal ? [] : result))
+    .filter(entry => entry.books === books);
 
 function postTask(
   context: Context,
   {command}: Task,
   known: Map<string, Posted>,
-): Entry[] | Refusal {
+): Result {
   const {userId} = context.author;
   const hash = requestHash(command);
   try {
@@ -92,37 +100,45 @@ function postTask(
   }
 }
 
-/** Posts tasks in order in one transaction. A refused one leaves the others alone. */
+/** A long group is stored in slices, so that the database works on one while the next is posted. */
+const tasksPerSlice = 125;
+
+/** Posts tasks in order, and commits. A refused one leaves the others alone. */
 export async function postGroup(
-  tx: PoolClient,
+  {tx, commit}: {tx: PoolClient; commit: () => Promise<void>},
   stallId: string,
   tasks: Task[],
   now: string,
 ): Promise<{outcomes: Outcome[]; stalls: {id: string; seq: number}[]}> {
   const {books, partner, known} = await lockAndLoad(tx, stallId, tasks, now);
-  const results = tasks.map(task =>
-    postTask({books, partner, now, author: task.author}, task, known),
-  );
-  const entries = results.flatMap(result =>
-    result instanceof Refusal ? [] : result,
-  );
   const touched = partner ? [books, partner.books] : [books];
+  const hashOf = (id: string) => known.get(id)!.requestHash;
+  const results: Result[] = [];
+  let saving: Promise<unknown> | undefined;
+  for (let at = 0; at < tasks.length; at += tasksPerSlice) {
+    const slice = tasks
+      .slice(at, at + tasksPerSlice)
+      .map(task =>
+        postTask({books, partner, now, author: task.author}, task, known),
+      );
+    results.push(...slice);
+    const earlier = saving;
+    saving = Promise.all(
+      touched.map(each => save(tx, each, entriesIn(each, slice), hashOf)),
+    );
+    // It may fail before it is awaited, which Node would take for an unhandled error.
+    saving.catch(() => {});
+    await earlier;
+  }
 
-  const writes = touched.flatMap(each =>
-    save(
-      tx,
-      each,
-      entries.filter(entry => entry.books === each),
-      id => known.get(id)!.requestHash,
-    ),
-  );
   const taken = tasks.filter(
     (_task, index) => !(results[index] instanceof Refusal),
   );
-  const [, replyTo] = await Promise.all([
-    Promise.all(writes),
-    readReplies(tx, stallId, taken),
-  ]);
+  const [replyTo] = await Promise.all([
+    readReplies(tx, stallId, taken, entriesIn(books, results)),
+    commit(),
+    // If the writes fail, these fail too, but only the writes' error says why.
+  ]).finally(() => saving);
   return {
     stalls: touched.map(each => each.stall),
     outcomes: results.map((result, index) =>

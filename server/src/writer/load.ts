@@ -87,7 +87,9 @@ async function loadMovedSince(
   const {command} = task;
   const moment = momentOfTask(task, now);
   if (command.kind === 'stocktake') {
-    return sql.stockMovedSince(tx, stallId, [...named.productIds], moment);
+    return sql.stockMovedSince(tx, stallId, [...named.productIds], moment, [
+      ...named.truckloadIds,
+    ]);
   }
   // A settlement for a far day is refused, and its end is no date.
   if (command.kind === 'settlement' && command.request.day < '9999') {
@@ -97,93 +99,64 @@ async function loadMovedSince(
   return [];
 }
 
-/** Loads the named rows in one round trip. */
+function loadSets({tx, stallId}: Locked, named: Named, tasks: Task[]) {
+  const lots = [...named.lots.values()];
+  return sql.named(
+    tx,
+    stallId,
+    tasks.map(task => task.command.request.id),
+    [...named.truckloadIds],
+    [...named.contactIds],
+    [...named.productIds],
+    [...named.accountIds],
+    lots.map(lot => lot.productId),
+    lots.map(lot => lot.truckloadId),
+    [...named.days],
+    JSON.stringify([...named.reach.values()]),
+    [...named.accountIds, ...named.lots.keys()],
+    named.earliest,
+    named.latest,
+  );
+}
+
+/** Loads the named rows, and which of the tasks are posted already, in one round trip. */
 export async function loadNamed(
   locked: Locked,
   named: Named,
   tasks: Task[],
   {target, items}: {target: VoidTarget | null; items: Item[]},
-): Promise<WorkingSet> {
+): Promise<{books: WorkingSet; posted: sql.Posted[]}> {
   const {tx, stallId} = locked;
   const any = (test: (command: Command) => boolean) =>
     tasks.some(task => test(task.command));
-  const byIds = <Row>(
-    load: (db: PoolClient, ...values: unknown[]) => Promise<Row[]>,
-    ids: Set<string>,
-  ) => (ids.size > 0 ? load(tx, stallId, [...ids]) : []);
   const settles = any(({kind}) => kind === 'settlement');
-  const lotRefs = [...named.lots.values()];
 
-  const [
+  const [stall, [sets], opened, settlements, staff, movedSince] =
+    await Promise.all([
+      locked.stall(),
+      loadSets(locked, named, tasks),
+      any(({kind}) => kind === 'opening')
+        ? sql.opened(tx, stallId, [
+            ...named.contactIds,
+            ...named.accountIds,
+            ...named.productIds,
+          ])
+        : [],
+      settles || any(({request}) => 'nextDay' in request && request.nextDay)
+        ? sql.settlements(tx, stallId, named.earliest.slice(0, 10))
+        : [],
+      settles ? sql.staff(tx, stallId) : [],
+      loadMovedSince(locked, named, tasks[0]!),
+    ]);
+  const books = new WorkingSet({
     stall,
-    contacts,
-    products,
-    accounts,
-    truckloads,
-    lots,
-    salesDays,
-    open,
-    counts,
     opened,
     settlements,
-    staff,
     movedSince,
-  ] = await Promise.all([
-    locked.stall(),
-    sql.contacts(tx, stallId, [...named.contactIds], [...named.truckloadIds]),
-    byIds(sql.products, named.productIds),
-    byIds(sql.accounts, named.accountIds),
-    byIds(sql.truckloads, named.truckloadIds),
-    sql.lots(
-      tx,
-      stallId,
-      lotRefs.map(lot => lot.productId),
-      lotRefs.map(lot => lot.truckloadId),
-    ),
-    byIds(sql.salesDays, named.days),
-    named.reach.size > 0
-      ? sql.oldestOpenItems(
-          tx,
-          stallId,
-          JSON.stringify([...named.reach.values()]),
-        )
-      : [],
-    sql.counts(
-      tx,
-      stallId,
-      [...named.accountIds, ...named.lots.keys()],
-      named.earliest,
-      named.latest,
-    ),
-    any(({kind}) => kind === 'opening')
-      ? sql.opened(tx, stallId, [
-          ...named.contactIds,
-          ...named.accountIds,
-          ...named.productIds,
-        ])
-      : [],
-    settles || any(({request}) => 'nextDay' in request && request.nextDay)
-      ? sql.settlements(tx, stallId, named.earliest.slice(0, 10))
-      : [],
-    settles ? sql.staff(tx, stallId) : [],
-    loadMovedSince(locked, named, tasks[0]!),
-  ]);
-  return new WorkingSet({
-    ...{
-      stall,
-      contacts,
-      products,
-      accounts,
-      truckloads,
-      lots,
-      salesDays,
-      counts,
-      opened,
-      settlements,
-      movedSince,
-      target,
-    },
-    items: [...items, ...open],
+    target,
     staffIds: staff.map(({id}) => id),
+    ...sets!,
+    items: [...items, ...sets!.items],
   });
+  return {books, posted: sets!.posted};
 }

@@ -99,9 +99,6 @@ export async function loadPartner(
     task.command.kind === 'stockTransfer'
       ? await nameMatches(locked, named, task.command.request, from)
       : await nameTasks(locked, named, [task]);
-  return {
-    books: await loadNamed(locked, named, [task], first),
-    author: task.author,
-    now: locked.now,
-  };
+  const {books} = await loadNamed(locked, named, [task], first);
+  return {books, author: task.author, now: locked.now};
 }

@@ -4,6 +4,7 @@ import {
   ownRecordFor,
   recordApi,
   type Command,
+  type Entry,
 } from '@steelyard/ledger';
 import type {PoolClient} from 'pg';
 import {readContacts} from '../contacts/rows';
@@ -11,6 +12,7 @@ import {ownerAccountIds, readFundAccounts} from '../fundAccounts/rows';
 import {readProducts} from '../products/rows';
 import {readRecords} from '../records/rows';
 import type {Task} from './load';
+import {NewRecords} from './newRecords';
 
 /** A void is answered with the record that it voids. */
 const shownBy = (command: Command) =>
@@ -23,8 +25,12 @@ export async function readReplies(
   tx: PoolClient,
   stallId: string,
   tasks: Task[],
+  entries: Entry[],
 ): Promise<(task: Task) => unknown> {
-  const shown = tasks.map(task => shownBy(task.command));
+  const fresh = new NewRecords(entries);
+  const shown = tasks
+    .map(task => shownBy(task.command))
+    .filter(({id}) => !fresh.has(id));
   async function read<Row extends {id: string}>(
     isWanted: (kind: string) => boolean,
     readRows: (db: PoolClient, stall: string, ids: string[]) => Promise<Row[]>,
@@ -52,7 +58,7 @@ export async function readReplies(
       case 'fundAccount':
         return fundAccountFor(roles, accounts.get(id)!);
       default:
-        return ownRecordFor(roles, records.get(id)!, hiddenIds);
+        return ownRecordFor(roles, records.get(id) ?? fresh.get(id), hiddenIds);
     }
   };
 }

@@ -5,7 +5,7 @@ import {
   type WorkingSet,
 } from '@steelyard/ledger';
 import type {PoolClient} from 'pg';
-import * as sql from './saveSql';
+import {saveRows} from './saveSql';
 
 const recordRow = (entry: Entry, requestHash: string) => ({
   id: entry.id,
@@ -23,67 +23,41 @@ const recordRow = (entry: Entry, requestHash: string) => ({
   body: entry.body,
 });
 
-/** Sends the writes of one stall's entries, each table after those that it refers to. */
-export function save(
+/** Stores one stall's entries, and the rows of its working set that they changed. */
+export async function save(
   tx: PoolClient,
   books: WorkingSet,
   entries: Entry[],
   hashOf: (id: string) => string,
-): Promise<unknown>[] {
-  const {id, seq, closedThrough} = books.stall;
-  const write = (
-    insert: typeof sql.stall,
-    rows: object[],
-    ...stamp: number[]
-  ) =>
-    rows.length > 0 ? [insert(tx, id, JSON.stringify(rows), ...stamp)] : [];
-  const numbered = (linesOf: (entry: Entry) => object[], blanks?: object) =>
+): Promise<void> {
+  if (entries.length === 0) {
+    return;
+  }
+  const numbered = (linesOf: (entry: Entry) => object[]) =>
     entries.flatMap(entry =>
-      linesOf(entry).map((line, n) =>
-        Object.assign({seq: entry.seq, n}, blanks, line),
-      ),
+      linesOf(entry).map((line, n) => Object.assign(line, {seq: entry.seq, n})),
     );
+  const newIds = new Set(entries.map(({id}) => id));
+  const items = books.items.takeChanged();
 
-  return [
-    ...write(sql.contacts, books.contacts.changed(), seq),
-    ...write(sql.products, books.products.changed(), seq),
-    ...write(sql.accounts, books.accounts.changed()),
-    ...write(
-      sql.truckloads,
-      books.truckloads.changed().map(row => ({...row, ...duesOf(row)})),
-      seq,
-    ),
-    ...write(sql.lots, books.lots.changed(), seq),
-    ...write(sql.salesDays, books.salesDays.changed(), seq),
-    ...write(sql.items, books.items.changed(), seq),
-    ...write(
-      sql.records,
-      entries.map(entry => recordRow(entry, hashOf(entry.id))),
-    ),
-    ...write(
-      sql.postings,
-      numbered(entry => entry.postings),
-    ),
-    ...write(
-      sql.moves,
-      numbered(entry => entry.moves, {
-        reverses: false,
-        netCents: 0,
-        packages: 0,
-      }),
-    ),
-    ...write(
-      sql.allocations,
-      numbered(entry => entry.allocations),
-    ),
-    ...write(
-      sql.counts,
-      entries.flatMap(entry => entry.counts),
-    ),
-    ...write(
-      sql.activity,
-      entries.filter(entry => entry.notices.length > 0).flatMap(activityOf),
-    ),
-    ...(entries.length > 0 ? [sql.stall(tx, id, closedThrough, seq)] : []),
-  ];
+  await saveRows(tx, books.stall, {
+    contacts: books.contacts.takeChanged(),
+    products: books.products.takeChanged(),
+    accounts: books.accounts.takeChanged(),
+    truckloads: books.truckloads
+      .takeChanged()
+      .map(row => ({...row, ...duesOf(row)})),
+    lots: books.lots.takeChanged(),
+    salesDays: books.salesDays.takeChanged(),
+    newItems: items.filter(({id}) => newIds.has(id)),
+    oldItems: items.filter(({id}) => !newIds.has(id)),
+    records: entries.map(entry => recordRow(entry, hashOf(entry.id))),
+    postings: numbered(entry => entry.postings),
+    moves: numbered(entry => entry.moves),
+    allocations: numbered(entry => entry.allocations),
+    counts: entries.flatMap(entry => entry.counts),
+    activity: entries
+      .filter(entry => entry.notices.length > 0)
+      .flatMap(activityOf),
+  });
 }

@@ -1,6 +1,8 @@
+import {setImmediate} from 'node:timers/promises';
 import {Refusal, type Author, type Command} from '@steelyard/ledger';
 import pg, {type PoolClient} from 'pg';
 import {News} from '../changes/news';
+import {Statistics} from '../db/planner';
 import {inTransaction, statement} from '../db/sql';
 import type {Resources} from '../services';
 import {idReused, postGroup, type Outcome} from './group';
@@ -45,10 +47,12 @@ const isRecordsFault = (error: unknown): error is pg.DatabaseError =>
  */
 export class Writer {
   readonly news: News;
+  private readonly statistics: Statistics;
   private readonly queues = new Map<string, Waiting[]>();
 
   constructor(private readonly resources: Resources) {
     this.news = new News(resources);
+    this.statistics = new Statistics(resources);
   }
 
   /** Posts creates and voids in order. If it rejects, some may be posted: send them all again. */
@@ -93,7 +97,11 @@ export class Writer {
 
   private async drain(stallId: string, queue: Waiting[]): Promise<void> {
     while (queue.length > 0) {
-      await this.run(stallId, takeGroup(queue));
+      // Requests that arrived together reach the queue within one turn of the event loop.
+      await setImmediate();
+      const group = takeGroup(queue);
+      await this.run(stallId, group);
+      this.statistics.noteWrites(group.length);
     }
     this.queues.delete(stallId);
   }
@@ -106,8 +114,8 @@ export class Writer {
       return;
     }
     try {
-      const {outcomes, stalls} = await inTransaction(db, tx =>
-        postGroup(tx, stallId, group, now().toISOString()),
+      const {outcomes, stalls} = await inTransaction(db, (tx, commit) =>
+        postGroup({tx, commit}, stallId, group, now().toISOString()),
       );
       stalls.forEach(stall => this.news.tell(stall));
       group.forEach(({job}, index) => settle(job, outcomes[index]!));

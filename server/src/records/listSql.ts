@@ -1,0 +1,112 @@
+import type {RecordKind} from '@steelyard/ledger';
+import {isVoided} from '../books/records';
+import {selectRecords} from './rows';
+
+/** Every filter that some kind of record has. */
+export type Filters = {limit: number} & Partial<
+  Record<
+    | ('cursor' | 'from' | 'to' | 'status' | 'q')
+    | ('contactId' | 'customerId' | 'truckloadId' | 'productId' | 'subjectId')
+    | ('kind' | 'category' | 'type'),
+    string
+  >
+>;
+
+export interface Listing {
+  stallId: string;
+  recordKind: RecordKind;
+  filters: Filters;
+  /** The day, moment and seq that the page lies below. */
+  below: unknown[];
+  /** The customers whose name or phone holds the search text. */
+  matchIds: string[];
+  /** Set where entries that move only these accounts are shown to their author alone. */
+  hidden?: {accountIds: string[]; userId: string};
+}
+
+/** Takes a value, and gives the `$n` that stands for it. */
+type Bind = (value: unknown) => string;
+
+const columnOf = {
+  contactId: 'contact_id',
+  customerId: 'contact_id',
+  truckloadId: 'truckload_id',
+  kind: "body ->> 'kind'",
+  category: "body ->> 'category'",
+  type: "body ->> 'type'",
+  subjectId:
+    "coalesce(body ->> 'contactId', body ->> 'accountId', body ->> 'productId')",
+};
+
+/** What a ticket's item shows in each status. One of total zero is paid until it is voided. */
+const itemTests: Record<string, string> = {
+  owing: 'open_cents > 0',
+  unpaid: 'open_cents > 0 AND open_cents = standing_cents',
+  partial: 'open_cents > 0 AND open_cents < standing_cents',
+  void: `standing_cents = 0 AND ${isVoided('i.id')}`,
+  paid: `open_cents = 0 AND (standing_cents > 0 OR NOT ${isVoided('i.id')})`,
+};
+
+function testsOf({recordKind, filters, below, hidden}: Listing, bind: Bind) {
+  const {kind, category, status, from = '-infinity'} = filters;
+  return [
+    `stall_id = $1 AND kind = '${recordKind}'`,
+    `day >= ${bind(from)} AND (day, occurred_at, seq) < (${below.map(bind)})`,
+    ...Object.entries(columnOf).map(([name, column]) => {
+      const value = filters[name as keyof typeof columnOf];
+      return value && `${column} = ${bind(value)}`;
+    }),
+    // These two repeat the conditions of the indexes that are to be taken.
+    kind && kind !== 'receipt' && "body ->> 'kind' <> 'receipt'",
+    category && category !== 'ticket' && "body ->> 'category' <> 'ticket'",
+    status &&
+      `(SELECT ${itemTests[status]} FROM items i WHERE stall_id = $1 AND id = r.id)`,
+    hidden &&
+      `(created_by = ${bind(hidden.userId)} OR NOT
+        array_remove(ARRAY[body ->> 'fromAccountId', body ->> 'toAccountId'], NULL) <@ ${bind(hidden.accountIds)})`,
+  ].filter(Boolean);
+}
+
+/** Where few records pass a filter, another table's index finds them in the same order. */
+function sourceOf({productId, status}: Filters, bind: Bind) {
+  if (productId) {
+    return `(
+      SELECT stall_id, day, at AS occurred_at, place AS seq, bought.*
+      FROM stock_moves m, LATERAL (
+        SELECT kind, contact_id, truckload_id, body FROM records
+        WHERE stall_id = $1 AND id = m.record_id LIMIT 1) bought
+      WHERE product_id = ${bind(productId)} AND reason = 'purchase' AND NOT reverses)`;
+  }
+  return status && status !== 'paid'
+    ? `(SELECT stall_id, id, record_kind AS kind, day, at AS occurred_at, place AS seq, customer_id AS contact_id
+        FROM items i WHERE ${itemTests[status]})`
+    : 'records';
+}
+
+const newestFirst = 'ORDER BY r.day DESC, r.occurred_at DESC, r.seq DESC';
+
+/** Holds only the filters that are set, since a statement is planned without its values. */
+export function listSql(listing: Listing): {text: string; values: unknown[]} {
+  const {stallId, filters, matchIds} = listing;
+  const values: unknown[] = [stallId];
+  const bind: Bind = value => `$${values.push(value)}`;
+  const tests = testsOf(listing, bind).join(' AND ');
+  const source = sourceOf(filters, bind);
+  const top = `${newestFirst} LIMIT ${bind(filters.limit + 1)}`;
+  // A purchase may have one product on two lines.
+  const once = filters.productId ? 'DISTINCT' : '';
+  const keys = (from: string, test: string) =>
+    `(SELECT ${once} day, occurred_at, seq FROM ${from} r WHERE ${tests} AND ${test} ${top})`;
+
+  const {q} = filters;
+  const page = q
+    ? `(SELECT * FROM (
+        ${keys('records', `(body ->> 'slipCode') COLLATE "C" = ${bind(q.toUpperCase())}`)}
+        UNION ${keys('records', `(body -> 'number')::integer = ${bind(/^#?(\d{1,9})$/.exec(q)?.[1])}`)}
+        UNION SELECT theirs.* FROM unnest(${bind(matchIds)}::uuid[]) matches (id),
+          LATERAL ${keys(source, 'contact_id = matches.id')} theirs) r ${top})`
+    : keys(source, 'true');
+  const records = `(SELECT whole.* FROM ${page} page,
+    LATERAL (SELECT * FROM records WHERE stall_id = $1 AND seq = page.seq LIMIT 1) whole)`;
+  return {text: `${selectRecords(records)} ${newestFirst}`, values};
+}
