@@ -47,7 +47,7 @@ export class App {
       await this.back();
     }
     // The second tap closes what had been left open in that tab.
-    const tab = this.tabs.filter({hasText: name});
+    const tab = this.tabs.and(this.page.getByRole('tab', {name, exact: true}));
     await tab.click();
     await tab.click();
     if (segment) {

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {ok} from '@steelyard/dev';
+import {ok, startStandIn} from '@steelyard/dev';
 import {SignInPage} from '../pages/SignInPage';
+import {webDir} from '../support/browser';
 import {expect, test} from '../support/fixtures';
 
 const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
@@ -81,4 +82,19 @@ test('a password signs in instead of a code, and a wrong one says so', async ({
   await app.fill({Password: password});
   await page.keyboard.press('Enter');
   await expect(app.row('North Stall')).toBeVisible();
+});
+
+test('a server that sends no mail says so, and asks for a password', async ({
+  app,
+  page,
+}) => {
+  const server = await startStandIn({webDir, mail: null});
+  try {
+    await page.goto(server.url);
+    await expect(app.text('This server sends no mail')).toBeVisible();
+    await expect(app.field('Password')).toBeVisible();
+    await expect(app.row('code')).toHaveCount(0);
+  } finally {
+    await server.stop();
+  }
 });

@@ -9,6 +9,8 @@ module.exports = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  // The server runs in the same sandbox, and its packages need Node's exports.
+  testEnvironment: 'node',
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: [require.resolve('./phoneSetup')],
