@@ -12,6 +12,12 @@ import {takeTurns} from './turns';
 const idsInUse = (queue: Queue) =>
   new Set(queue.flatMap(entry => [...idsNamed(entry), entry.approvalId ?? '']));
 
+/** Whether a load or a change was asked for, and how far the mirror was then. */
+interface Asked {
+  whole: boolean;
+  heldSeq: number;
+}
+
 /** One user's queue, drafts and mirror of one stall, in memory and in storage. */
 export class LocalStall {
   private readonly inTurn = takeTurns();
@@ -107,7 +113,7 @@ export class LocalStall {
    * Takes in the server's rows, and in the same step lets go of the entries that
    * they include. So does the storage, so that nothing ever counts twice.
    */
-  receive = (changes: Changes, {whole}: {whole: boolean}) =>
+  receive = (changes: Changes, {whole, heldSeq}: Asked) =>
     this.inTurn(async () => {
       const held = this.state.mirror;
       const sameEpoch = held?.head.epoch === changes.epoch;
@@ -119,7 +125,9 @@ export class LocalStall {
         .map(({id}) => id)
         .filter(id => posted.has(id));
       const queue = edited(this.state.queue, {removedIds});
-      const overtaken = sameEpoch && held.head.seq > changes.seq;
+      // A load may also be behind because the server's database was put back.
+      const overtaken =
+        sameEpoch && held.head.seq > Math.max(changes.seq, heldSeq);
       let mirror = overtaken ? held : withChanges(whole ? null : held, changes);
       if (!whole && mirror.head.heldFrom !== held?.head.heldFrom) {
         mirror = pruned(mirror, idsInUse(queue));

@@ -97,21 +97,23 @@ export class UserStalls {
     this.inTurn(async () => {
       const {store, backend} = this.tools;
       const stalls = await listAllStalls(backend);
-      if (this.stopped) {
-        return;
-      }
-      const before = store.getState().session.stalls;
-      store.dispatch(stallsListed(stalls));
-      const rolesIn = (list: Stall[], stallId: string) =>
-        list.find(({id}) => id === stallId)?.roles.join();
-      for (const id of new Set([...before, ...stalls].map(each => each.id))) {
-        if (rolesIn(before, id) !== rolesIn(stalls, id)) {
-          // The open stall stays in use until its fresh load has arrived.
-          if (rolesIn(before, id) && id !== store.getState().session.stallId) {
-            await this.get(id).local.forgetMirror();
-          }
-          this.syncs.get(id)?.wake();
+      const {stalls: before, stallId: openId} = store.getState().session;
+      const changed = (stall: Stall, other: readonly Stall[]) =>
+        other.find(({id}) => id === stall.id)?.roles.join() !==
+        stall.roles.join();
+
+      for (const {id} of before.filter(stall => changed(stall, stalls))) {
+        // The open stall stays in use until its fresh load has arrived.
+        const inUse = id === openId && stalls.some(stall => stall.id === id);
+        if (!inUse && !this.stopped) {
+          await this.get(id).local.forgetMirror();
         }
+      }
+      if (!this.stopped) {
+        store.dispatch(stallsListed(stalls));
+        stalls
+          .filter(stall => changed(stall, before))
+          .forEach(({id}) => this.syncs.get(id)?.wake());
       }
     });
 

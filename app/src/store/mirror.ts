@@ -3,6 +3,7 @@ import {
   addDays,
   dayOf,
   isOwing,
+  limits,
   lotKey,
   type AnyRecord,
   type Approval,
@@ -74,12 +75,13 @@ const kept = <Row>(
   keep: (row: Row) => boolean,
 ) => new Map([...table].filter(([, row]) => keep(row)));
 
-const recentDays = 60;
+const truckloadDays = 30;
 
 /** Lets go of what is history once the day has turned, but of nothing in `namedIds`. */
 export function pruned(mirror: Mirror, namedIds: ReadonlySet<string>): Mirror {
   const {heldFrom} = mirror.head;
-  const recentFrom = addDays(heldFrom, -recentDays);
+  const arrivedFrom = addDays(heldFrom, -truckloadDays);
+  const salesFrom = addDays(heldFrom, -limits.backdatedDays);
   const stocked = new Set(
     [...mirror.lots.values()]
       .filter(lot => lot.qty !== '0')
@@ -101,7 +103,7 @@ export function pruned(mirror: Mirror, namedIds: ReadonlySet<string>): Mirror {
     mirror.truckloads,
     ({id, status, arrivedAt}) =>
       status === 'open' ||
-      arrivedAt >= recentFrom ||
+      arrivedAt >= arrivedFrom ||
       [stocked, sold, namedIds].some(ids => ids.has(id)),
   );
   return {
@@ -112,7 +114,7 @@ export function pruned(mirror: Mirror, namedIds: ReadonlySet<string>): Mirror {
       mirror.lots,
       ({truckloadId}) => !truckloadId || truckloads.has(truckloadId),
     ),
-    salesDays: kept(mirror.salesDays, ({day}) => day >= recentFrom),
+    salesDays: kept(mirror.salesDays, ({day}) => day >= salesFrom),
     approvals: kept(
       mirror.approvals,
       ({id, status}) => status === 'waiting' || namedIds.has(id),

@@ -18,7 +18,8 @@ export function settingsStorage(
     },
     async setItem(key: string, value: string) {
       if (wasRead && mayWrite()) {
-        await storage.setMany({[key]: value});
+        // Each write holds all the settings, so the next makes up for one that fails.
+        await storage.setMany({[key]: value}).catch(() => {});
       }
     },
     removeItem: (key: string) => storage.removeMany([key]),

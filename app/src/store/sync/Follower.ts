@@ -71,7 +71,7 @@ export class Follower {
           options,
         ),
       );
-      await this.receive(changes, {whole: false});
+      await this.receive(changes, {whole: false, heldSeq: since});
     } catch (error) {
       if (toApiError(error).code !== 'epoch_changed') {
         throw error;
@@ -81,13 +81,14 @@ export class Follower {
   }
 
   private async loadWith(pendingIds: string[]) {
+    const heldSeq = this.local.state.mirror?.head.seq ?? 0;
     const changes = await this.clock.learnFrom(() =>
       this.backend.loadStall(
         {params: {stallId: this.local.id}, body: {pendingIds}},
         {signal: this.stopped, timeoutMs: loadTimeoutMs},
       ),
     );
-    await this.receive(changes, {whole: true});
+    await this.receive(changes, {whole: true, heldSeq});
   }
 
   private receive: LocalStall['receive'] = async (changes, how) => {
