@@ -89,6 +89,7 @@ export async function seedSample(
     const debtorIds = dice.some(buyerIds, Math.ceil(ticketsPerDay / 5));
     await cash.collectDebts(market, morning, debtorIds);
     await cash.paySources(market, morning);
+    await sendAt(9.8, 'cashier');
     await cash.bankTakings(market, morning);
     await sendAt(10, 'cashier');
 
