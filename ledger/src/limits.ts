@@ -2,6 +2,8 @@ export const limits = {
   qtyMilli: 1_000_000_000,
   unitPriceCents: 100_000_000,
   amountCents: 100_000_000_000,
+  /** What the goods of one record may be worth at the books' own cost. */
+  goodsCents: 1_000_000_000_000,
   lines: 200,
   stocktakeLines: 2_000,
   packages: 1_000_000,

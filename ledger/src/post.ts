@@ -1,5 +1,5 @@
 import type {Command, CreateKind, RequestOf} from './api';
-import {clearStrayValue} from './books/costs';
+import {clearStrayValue, refuseVastValue} from './books/costs';
 import {correctLaterCounts} from './books/counts';
 import {applyCredit} from './books/debts';
 import type {Context, Entry} from './books/entry';
@@ -44,6 +44,7 @@ const create = <Kind extends CreateKind>(
 function finish(entry: Entry): void {
   postCommission(entry);
   correctLaterCounts(entry);
+  refuseVastValue(entry);
   clearStrayValue(entry);
   applyCredit(entry);
   if (sum(entry.postings.map(({cents}) => cents)) !== 0) {

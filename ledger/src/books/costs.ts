@@ -1,5 +1,7 @@
 import {flow} from '../effects';
-import {mulDiv} from '../numbers/money';
+import {limits} from '../limits';
+import {mulDiv, sum} from '../numbers/money';
+import {invalid} from '../refusal';
 import type {Entry} from './entry';
 import type {LotRef, Move} from './lines';
 
@@ -70,5 +72,15 @@ export function clearStrayValue(entry: Entry): void {
     if (Math.sign(lot.valueCents) !== Math.sign(lot.qtyMilli)) {
       revalue(entry, lot, lot.valueCents);
     }
+  }
+}
+
+/** A great quantity at a great unit cost could take totals past exact integers. A void only takes back. */
+export function refuseVastValue({kind, moves}: Entry): void {
+  if (
+    kind !== 'void' &&
+    sum(moves.map(move => Math.abs(move.valueCents))) > limits.goodsCents
+  ) {
+    throw invalid('lines', 'too_big');
   }
 }

@@ -1,8 +1,14 @@
 import {allocate, shrinkItem} from '../books/debts';
 import type {Entry} from '../books/entry';
-import {comparePositions} from '../books/lines';
+import {comparePositions, type Position} from '../books/lines';
 import type {Item, VoidTarget} from '../books/state';
 import {fateOnVoid, takeBackPostings} from '../effects';
+
+/** Money can't go back before it came, or a count in between would be put wrong. */
+const later = (a: Position, b: Position): Position => ({
+  ...(comparePositions(a, b) > 0 ? a : b),
+  day: a.day > b.day ? a.day : b.day,
+});
 
 /**
  * Takes a voided record out of its customer's debts and credits. What paid a voided
@@ -37,10 +43,10 @@ export function voidItem(
       item.side === 'debt' &&
       fateOnVoid(debt, paid, isSlip ? null : entry.occurredAt) !== 'moves_on'
     ) {
-      // Money can't go back before it came, or a count in between would be put wrong.
-      const where =
-        comparePositions(credit, entry.position) > 0 ? credit : entry.position;
-      entry.post(takeBackPostings(customerId, paid), where);
+      entry.post(
+        takeBackPostings(customerId, paid),
+        later(credit, entry.position),
+      );
       shrinkItem(books, credit.id, cents);
     }
   }
