@@ -7,6 +7,7 @@ import {ConfirmProvider} from './src/context/ConfirmProvider';
 import {StoreProvider} from './src/context/StoreProvider';
 import {ToastProvider} from './src/context/ToastProvider';
 import {AppNavigator} from './src/navigation/AppNavigator';
+import {DeviceGate} from './src/screens/main/sync/DeviceGate';
 
 export default function App({
   device,
@@ -19,7 +20,9 @@ export default function App({
             <AppearanceProvider>
               <ConfirmProvider>
                 <ToastProvider>
-                  <AppNavigator />
+                  <DeviceGate>
+                    <AppNavigator />
+                  </DeviceGate>
                 </ToastProvider>
               </ConfirmProvider>
             </AppearanceProvider>

@@ -19,7 +19,7 @@ function runEngines(device: Device, onStart: (started: Started) => void) {
       await engine?.stop();
       engine = await new Engine(device).start({hasLock});
       const reopen = () => (hasLock ? start(true) : lock.takeOver());
-      onStart({engine, reopen, run: ++run});
+      onStart({engine, mode: engine.mode, reopen, run: ++run});
     });
   const lock = device.holdLock(start);
 

@@ -13,6 +13,7 @@ import {
 } from '../components';
 import {NewStallDialog} from '../screens/auth/NewStallDialog';
 import {StallList} from '../screens/auth/StallList';
+import {SyncMarker} from '../screens/main/sync/SyncMarker';
 import {useSessionActions, useStall} from '../store/hooks';
 import {space, themedStyles} from '../theme';
 import {useTask} from '../utils';
@@ -52,6 +53,7 @@ export function StallBar() {
         </Text>
         <Icon name="chevron-down" color="accent" />
       </Touchable>
+      <SyncMarker />
       {dialog === 'switch' && (
         <Dialog
           title={t('stalls.switch')}

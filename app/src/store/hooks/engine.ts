@@ -1,10 +1,11 @@
 import {createContext, useContext, useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import type {Engine} from '../Engine';
+import type {Engine, EngineMode} from '../Engine';
 import type {State} from '../state';
 
 export interface EngineHandle {
   engine: Engine;
+  mode: EngineMode;
   /** Takes the storage over from another tab, or tries again to read it. */
   reopen(): void;
 }

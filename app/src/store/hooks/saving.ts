@@ -1,9 +1,8 @@
 import type {RequestOf} from '@steelyard/ledger';
 import {useCallback, useMemo, useState} from 'react';
-import {ApiError} from '../../services/backend';
 import {savingActions, type QueuedKind} from '../actions/saving';
 import {newId} from '../newId';
-import type {Rejection} from '../queue/entry';
+import {errorOf} from '../queue/entry';
 import {
   selectClosedDay,
   selectQueue,
@@ -21,13 +20,6 @@ export function useNewId() {
 }
 
 export const useSave = () => useActions(savingActions);
-
-function errorOf(rejection: Rejection): ApiError {
-  if (rejection.by === 'server') {
-    return new ApiError(rejection.problem.code, rejection);
-  }
-  return new ApiError(rejection.by === 'owner' ? 'day_closed' : 'not_found');
-}
 
 /** A refused record, for its form. Saving under the same id replaces it. */
 export function useRefused<Kind extends QueuedKind>(

@@ -6,10 +6,18 @@ import {
   type Unsent,
   type VoidCommand,
 } from '@steelyard/ledger';
+import {ApiError} from '../../services/backend';
 
 /** Why a record is not posted. `orphaned`: one that it depends on was discarded. */
 export type Rejection =
   {by: 'server'; problem: Problem} | {by: 'owner' | 'orphaned'};
+
+export function errorOf(rejection: Rejection): ApiError {
+  if (rejection.by === 'server') {
+    return new ApiError(rejection.problem.code, rejection);
+  }
+  return new ApiError(rejection.by === 'owner' ? 'day_closed' : 'not_found');
+}
 
 /** One saved create or void. It is stored just so, under a key of its own. */
 export interface Entry extends Unsent {

@@ -9,7 +9,9 @@ export function testMarket() {
   const codes = new Map<string, string | undefined>();
   const server = testServer({
     mail: {
-      send: async ({to, text}) => void codes.set(to, /\d{6}/.exec(text)?.[0]),
+      async send({to, text}) {
+        codes.set(to, /\d{6}/.exec(text)?.[0]);
+      },
     },
   });
   const phones: Phone[] = [];

@@ -1,5 +1,4 @@
 import type {Screens} from '../../../navigation/types';
-import {unbuilt} from '../../../navigation/unbuilt';
 
 export type SyncParams = {
   PendingSync: undefined;
@@ -7,6 +6,13 @@ export type SyncParams = {
 };
 
 export const syncScreens: Screens<SyncParams> = {
-  PendingSync: {path: 'pending-sync', load: unbuilt},
-  Approvals: {path: 'approvals', load: unbuilt},
+  PendingSync: {
+    path: 'pending-sync',
+    load: () => import('./PendingSyncScreen'),
+  },
+  Approvals: {
+    path: 'approvals',
+    needs: 'books.oversee',
+    load: () => import('./ApprovalsScreen'),
+  },
 };

@@ -1,0 +1,3 @@
+export {ApprovalsCard} from './ApprovalsCard';
+export {ClosedDayNotice} from './ClosedDayNotice';
+export {SyncBadge, SyncMark} from './SyncMark';
