@@ -16,7 +16,7 @@ export const staff = {
   roles: 'Roles',
   rolesHint: 'One person can hold several.',
   roleHints: {
-    sales: 'Writes tickets, and sees stock and customers’ debts',
+    sales: 'Writes tickets, and sees who owes what',
     cashier: 'Takes and pays money, and closes the shift',
     stock: 'Receives and counts goods, and sees their cost',
     owner: 'Sees and does everything, reports and staff too',

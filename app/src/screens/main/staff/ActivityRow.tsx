@@ -33,7 +33,13 @@ function Figure({kind, cents}: {kind: ActivityKind; cents: number}) {
   );
 }
 
-export function ActivityRow({entry}: {entry: Activity}) {
+export function ActivityRow({
+  entry,
+  author = entry.displayName,
+}: {
+  entry: Activity;
+  author?: string;
+}) {
   const {t} = useTranslation();
   const dates = useDates();
   const openRecord = useOpenRecord();
@@ -55,7 +61,7 @@ export function ActivityRow({entry}: {entry: Activity}) {
         </Text>
       ))}
       <Text size="small" tone="muted">
-        {entry.displayName} · {dates.moment(entry.at)}
+        {author} · {dates.moment(entry.at)}
       </Text>
     </ListRow>
   );

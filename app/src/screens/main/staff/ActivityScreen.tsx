@@ -12,30 +12,36 @@ import {
   Screen,
 } from '../../../components';
 import type {RouteProps} from '../../../navigation';
-import {usePages, usePeople, usePerson} from '../../../store/hooks';
+import {usePages, usePeople} from '../../../store/hooks';
 import type {DayRange} from '../../../utils';
 import {ActivityRow} from './ActivityRow';
+import {distinctNames} from './members';
+import {useMembers} from './useMembers';
 
-function PersonFilter({
-  value,
-  onChange,
-}: {
+interface PersonFilterProps {
+  names: ReadonlyMap<string | null, string>;
   value?: string;
   onChange: (userId?: string) => void;
-}) {
+}
+
+function PersonFilter({names, value, onChange}: PersonFilterProps) {
   const {t} = useTranslation();
   const people = usePeople();
-  const chosen = usePerson(value);
   const [picking, setPicking] = useState(false);
   const items = useMemo(
-    () => people.map(person => ({...person, name: person.displayName})),
-    [people],
+    () =>
+      people.map(person => ({
+        ...person,
+        name: names.get(person.id) ?? person.displayName,
+      })),
+    [people, names],
   );
+  const chosen = items.find(({id}) => id === value);
   return (
     <>
       <Chip
         icon="account-outline"
-        label={chosen?.displayName ?? t('staff.activity.everyone')}
+        label={chosen?.name ?? t('staff.activity.everyone')}
         onPress={() => setPicking(true)}
       />
       {picking && (
@@ -64,6 +70,8 @@ export default function ActivityScreen({
   const [range, setRange] = useState<DayRange>({});
   const [kind, setKind] = useState<ActivityKind>();
   const activity = usePages('listActivity', {query: {...range, userId, kind}});
+  const members = useMembers().items;
+  const names = useMemo(() => distinctNames(members), [members]);
   const showAll = () => {
     setUserId(undefined);
     setRange({});
@@ -77,7 +85,7 @@ export default function ActivityScreen({
         <>
           <FilterBar>
             <RangeFilter allowAll value={range} onChange={setRange} />
-            <PersonFilter value={userId} onChange={setUserId} />
+            <PersonFilter names={names} value={userId} onChange={setUserId} />
           </FilterBar>
           <Chips
             label={t('staff.activity.kind')}
@@ -97,7 +105,9 @@ export default function ActivityScreen({
         items={activity.items}
         paging={activity}
         keyOf={entry => entry.id}
-        renderItem={entry => <ActivityRow entry={entry} />}
+        renderItem={entry => (
+          <ActivityRow entry={entry} author={names.get(entry.userId)} />
+        )}
         empty={
           <Empty
             icon="shield-check-outline"

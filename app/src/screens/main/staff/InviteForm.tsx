@@ -10,9 +10,10 @@ import {
   useToast,
 } from '../../../components';
 import {useNav} from '../../../navigation';
-import {useCall, useRead, useStall} from '../../../store/hooks';
+import {useCall, useStall} from '../../../store/hooks';
 import {RolesField} from './RolesField';
 import {useConfirmOwner} from './useConfirmOwner';
+import {useMembers} from './useMembers';
 
 const schema = memberRequest.extend({staffAddContacts: z.boolean()});
 
@@ -24,8 +25,7 @@ export function InviteForm({former}: {former?: Member}) {
   const toast = useToast();
   const confirmOwner = useConfirmOwner();
   const stall = useStall();
-  const isFirst =
-    useRead('listMembers', {query: {limit: 1}}).data?.next === null;
+  const isFirst = useMembers().items.length === 1;
   const form = useEntryForm(schema, {
     inviteEmail: former?.inviteEmail ?? '',
     roles: former?.roles ?? [],

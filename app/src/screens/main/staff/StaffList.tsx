@@ -1,4 +1,4 @@
-import {limits, type Member} from '@steelyard/ledger';
+import type {Member} from '@steelyard/ledger';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,9 +11,10 @@ import {
   Text,
 } from '../../../components';
 import {useNav} from '../../../navigation';
-import {usePages, useUser} from '../../../store/hooks';
+import {useUser} from '../../../store/hooks';
 import {useSearch} from '../../../utils';
 import {nameOf, staffRows} from './members';
+import {useMembers} from './useMembers';
 
 function MemberRow({member}: {member: Member}) {
   const {t} = useTranslation();
@@ -49,7 +50,7 @@ function MemberRow({member}: {member: Member}) {
 export function StaffList({search = ''}: {search?: string}) {
   const {t} = useTranslation();
   const navigation = useNav();
-  const members = usePages('listMembers', {query: {limit: limits.pageItems}});
+  const members = useMembers();
   const rows = useSearch(
     useMemo(() => staffRows(members.items), [members.items]),
     search,

@@ -20,3 +20,21 @@ export function staffRows(members: readonly Member[]) {
     .flatMap(status => latest.filter(member => member.status === status))
     .map(member => ({member, name: `${nameOf(member)} ${member.inviteEmail}`}));
 }
+
+/** Names by user id. Anyone can take a colleague's name, so a shared one comes with its email. */
+export function distinctNames(
+  members: readonly Member[],
+): Map<string | null, string> {
+  const isShared = ({userId, displayName}: Member) =>
+    members.some(
+      other => other.displayName === displayName && other.userId !== userId,
+    );
+  return new Map(
+    members.map(member => [
+      member.userId,
+      isShared(member)
+        ? `${nameOf(member)} (${member.inviteEmail})`
+        : nameOf(member),
+    ]),
+  );
+}
