@@ -1,4 +1,4 @@
-import type {AnyRecord, RecordKind} from './api';
+import type {AnyRecord, RecordKind, Ticket, WriteOff} from './api';
 import {can, type Permission} from './roles';
 import type {Viewer} from './visibility';
 
@@ -15,11 +15,14 @@ export const writePermission: Record<RecordKind, Permission> = {
   settlement: 'cash.keep',
 };
 
+type Voidable = Pick<AnyRecord, 'recordKind' | 'createdBy'> &
+  Partial<Pick<Ticket, 'paidBy'> & Pick<WriteOff, 'roundOff'>>;
+
 /**
  * Whether the record itself lets this person void it. Its date, or a round-off that
  * followed a cash entry, may still call for an Owner.
  */
-export function mayVoid({userId, roles}: Viewer, record: AnyRecord): boolean {
+export function mayVoid({userId, roles}: Viewer, record: Voidable): boolean {
   if (record.recordKind === 'commissionChange') {
     return false;
   }
@@ -34,11 +37,11 @@ export function mayVoid({userId, roles}: Viewer, record: AnyRecord): boolean {
   }
   switch (record.recordKind) {
     case 'ticket':
-      return !record.paidBy.some(
+      return !record.paidBy?.some(
         paid => paid.against && paid.createdBy !== userId,
       );
     case 'writeOff':
-      return record.roundOff;
+      return record.roundOff === true;
     default:
       return record.recordKind !== 'settlement';
   }

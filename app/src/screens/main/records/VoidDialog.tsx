@@ -1,0 +1,97 @@
+import {voidRequest, type LocalRecord} from '@steelyard/ledger';
+import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {
+  ChoiceField,
+  FormDialog,
+  TextField,
+  useEntryForm,
+  useToast,
+} from '../../../components';
+import {useSave} from '../../../store/hooks';
+import {useCountedSince} from './useCountedSince';
+
+const schema = voidRequest
+  .pick({id: true, reason: true})
+  .extend({how: z.enum(['wentBack', 'slip'], 'required')});
+
+export interface VoidAnswer {
+  id: string;
+  reason: string;
+  /** The record's own moment, for a slip of the pen. */
+  occurredAt?: string;
+}
+
+export interface VoidOptions {
+  /** Says what the void will do. */
+  explainVoid?: (isSlip: boolean) => ReactNode;
+  /** In place of saving the void alone. */
+  onVoid?: (answer: VoidAnswer) => unknown;
+}
+
+interface Props extends VoidOptions {
+  record: LocalRecord;
+  saveLabel?: string;
+  onClose: () => void;
+}
+
+export function VoidDialog({
+  record,
+  explainVoid,
+  onVoid,
+  saveLabel,
+  onClose,
+}: Props) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {voidRecord} = useSave();
+  const counted = useCountedSince(record);
+  // Once there is a count in between, a guess would put it wrong, so nothing is chosen.
+  const form = useEntryForm(schema, {
+    reason: '',
+    how: counted ? undefined : 'wentBack',
+  });
+  const how = useWatch({control: form.control, name: 'how'});
+
+  const voidAlone = async (answer: VoidAnswer) => {
+    await voidRecord(record, answer);
+    toast(t('records.voided'));
+  };
+  return (
+    <FormDialog
+      danger
+      title={t('records.voidTitle')}
+      form={form}
+      saveLabel={saveLabel ?? t('common.void')}
+      onClose={onClose}
+      onSave={({id, reason}) =>
+        (onVoid ?? voidAlone)({
+          id,
+          reason,
+          ...(how === 'slip' && {occurredAt: record.occurredAt}),
+        })
+      }>
+      <TextField
+        form={form}
+        name="reason"
+        label={t('common.reason')}
+        autoFocus
+      />
+      {counted && (
+        <ChoiceField
+          form={form}
+          name="how"
+          label={t('records.whatHappened')}
+          hint={t('records.countedSince')}
+          options={schema.shape.how.options.map(value => ({
+            value,
+            label: t(`records.${value}`),
+          }))}
+        />
+      )}
+      {explainVoid?.(how === 'slip')}
+    </FormDialog>
+  );
+}
