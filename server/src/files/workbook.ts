@@ -1,6 +1,8 @@
 import {once} from 'node:events';
 import {PassThrough} from 'node:stream';
+import {setImmediate} from 'node:timers/promises';
 import {toDecimal} from '@steelyard/ledger';
+import type {CellValue, Workbook} from 'exceljs';
 import type {Response} from 'express';
 import {sendFile} from './download';
 
@@ -35,7 +37,7 @@ export interface Sheet {
   /** Lines above the header. */
   title?: string[];
   columns: Column<never>[];
-  chunks: AsyncIterable<Value[][]>;
+  rows: AsyncIterable<CellValue[]>;
 }
 
 export function sheetOf<Row>(
@@ -45,11 +47,43 @@ export function sheetOf<Row>(
 ): Sheet {
   async function* values() {
     for await (const rows of chunks) {
-      yield rows.map(row => columns.map(([, , value]) => value(row)));
+      for (const row of rows) {
+        yield columns.map(([, type, valueOf]) => {
+          const value = valueOf(row) ?? '';
+          return value === '' ? null : cellTypes[type].write(value);
+        });
+      }
     }
   }
-  return {name, columns, chunks: values()};
+  return {name, columns, rows: values()};
 }
+
+function startSheet(workbook: Workbook, {name, title = [], columns}: Sheet) {
+  const sheet = workbook.addWorksheet(name, {
+    views: [{state: 'frozen', ySplit: title.length + 1}],
+    pageSetup: {orientation: 'landscape', fitToPage: true, fitToHeight: 0},
+  });
+  sheet.columns = columns.map(([header, type]) => ({
+    width: Math.max(cellTypes[type].width, Buffer.byteLength(header) + 3),
+    style: {
+      numFmt: cellTypes[type].numFmt,
+      alignment: {
+        horizontal: type === 'cents' || type === 'number' ? 'right' : 'left',
+        indent: 1,
+        vertical: 'top',
+        wrapText: type === 'prose',
+      },
+    },
+  }));
+  const headers = columns.map(([header]) => header);
+  for (const heading of [...title.map(line => [line]), headers]) {
+    sheet.addRow(heading).font = {name: 'Calibri', size: 11, bold: true};
+  }
+  return sheet;
+}
+
+/** exceljs waits neither for its compressor nor for the client, so rows would pile up unless paced. */
+const rowsPerTurn = 10;
 
 async function writeWorkbook(stream: PassThrough, sheets: Sheet[]) {
   // Loaded on first use: it takes some 25 MB.
@@ -59,41 +93,22 @@ async function writeWorkbook(stream: PassThrough, sheets: Sheet[]) {
     useStyles: true,
   });
   workbook.creator = 'Steelyard';
-  for (const {name, title = [], columns, chunks} of sheets) {
-    const sheet = workbook.addWorksheet(name, {
-      views: [{state: 'frozen', ySplit: title.length + 1}],
-      pageSetup: {orientation: 'landscape', fitToPage: true, fitToHeight: 0},
-    });
-    sheet.columns = columns.map(([header, type]) => ({
-      width: Math.max(cellTypes[type].width, Buffer.byteLength(header) + 3),
-      style: {
-        numFmt: cellTypes[type].numFmt,
-        alignment: {
-          horizontal: type === 'cents' || type === 'number' ? 'right' : 'left',
-          indent: 1,
-          vertical: 'top',
-          wrapText: type === 'prose',
-        },
-      },
-    }));
-    for (const heading of [
-      ...title.map(line => [line]),
-      columns.map(([header]) => header),
-    ]) {
-      sheet.addRow(heading).font = {name: 'Calibri', size: 11, bold: true};
-    }
-    for await (const rows of chunks) {
-      for (const row of rows) {
-        const cells = columns.map(([, type], index) =>
-          (row[index] ?? '') === '' ? null : cellTypes[type].write(row[index]),
-        );
-        sheet.addRow(cells).commit();
-      }
+  for (const content of sheets) {
+    const sheet = startSheet(workbook, content);
+    for await (const cells of content.rows) {
+      const row = sheet.addRow(cells);
+      // exceljs knows a style again by its identity, and otherwise works it out for every cell.
+      row.eachCell({includeEmpty: true}, (cell, column) => {
+        cell.style = sheet.getColumn(column).style;
+      });
+      row.commit();
       if (stream.destroyed) {
         return;
       }
-      if (stream.writableNeedDrain) {
-        await once(stream, 'drain');
+      if (row.number % rowsPerTurn === 0) {
+        await (stream.writableNeedDrain
+          ? once(stream, 'drain')
+          : setImmediate());
       }
     }
     sheet.commit();

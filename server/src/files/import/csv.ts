@@ -4,7 +4,7 @@ import {badFile, tooLarge} from './faults';
 import {findHeader, mostColumns, type SheetRow} from './header';
 
 const delimiters = [',', ';', '\t', '|', '，'];
-const sampleLines = 100;
+const sampleChars = 20_000;
 /** Room for an empty line after each row, and for titles and totals. */
 const mostLines = 3 * importLimits.rows;
 
@@ -33,22 +33,30 @@ const numbered = (lines: string[][]): SheetRow[] =>
     }))
     .filter(({cells}) => cells.some(Boolean));
 
+const parse = (text: string, delimiter: string) =>
+  Papa.parse<string[]>(text, {
+    delimiter,
+    preview: mostLines,
+    newline: '\n',
+    fastMode: false,
+  });
+
+/** The one that shows the fullest header. Papa's own guess is misled by a title. */
+function delimiterOf(text: string, list: ImportList): string {
+  const known = delimiters.map(each => {
+    const {data} = parse(text.slice(0, sampleChars), each);
+    return findHeader(numbered(data), list)?.known ?? 0;
+  });
+  if (Math.max(...known) === 0) {
+    throw badFile('no_header');
+  }
+  return delimiters[known.indexOf(Math.max(...known))]!;
+}
+
 export async function readCsv(bytes: Buffer, list: ImportList) {
   const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
-  const parse = (delimiter: string, preview: number) =>
-    Papa.parse<string[]>(text, {
-      delimiter,
-      preview,
-      newline: '\n',
-      fastMode: false,
-    });
-  // Papa's own guess goes by the first rows, which a title misleads.
-  const known = delimiters.map(
-    each =>
-      findHeader(numbered(parse(each, sampleLines).data), list)?.known ?? 0,
-  );
-  const delimiter = delimiters[known.indexOf(Math.max(...known))]!;
-  const {data, errors, meta} = parse(delimiter, mostLines);
+  const delimiter = delimiterOf(text, list);
+  const {data, errors, meta} = parse(text, delimiter);
   if (errors[0]) {
     throw badFile('open_quote', String((errors[0].row ?? 0) + 1));
   }

@@ -1,4 +1,4 @@
-import {importLimits, Refusal} from '@steelyard/ledger';
+import {importLimits, limits, Refusal} from '@steelyard/ledger';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import {badFile, tooLarge} from './faults';
@@ -8,6 +8,8 @@ export const isZip = (bytes: Buffer): boolean =>
   bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
 const mostCells = 100 * importLimits.rows;
+/** Longer than any field may be. Every cell can refer to one huge text at no cost in bytes. */
+const mostCellChars = 3 * limits.noteChars;
 const mostSheets = 50;
 const excelRows = 1_048_576;
 
@@ -20,10 +22,10 @@ function gridCells(xml: string): number {
   let filledRows = 0;
   let columns = 0;
   for (const [tag] of xml.matchAll(/<(?:\w+:)?(?:c|row)\s[^<]*/g)) {
-    const [, letters = '', row = '0'] =
-      /\sr\s*=\s*["'](\D*?)(\d[^"']*)["']/.exec(tag) ?? [];
-    rows = Math.max(rows, Number(row));
-    if (letters && !tag.includes('/>')) {
+    const [, letters = '', row] =
+      /\sr\s*=\s*["']([A-Z]*)([^"']*)/.exec(tag) ?? [];
+    rows = Math.max(rows, Number(row ?? 0));
+    if (letters && !/^[^>]*\/>\s*$/.test(tag)) {
       filledRows = rows;
       columns = Math.max(
         columns,
@@ -72,7 +74,7 @@ function textOf(cell: unknown): string {
   // A spreadsheet shows 15 digits, and stores 0.1 + 0.2 with noise beyond them.
   return String(
     typeof cell === 'number' ? Number(cell.toPrecision(15)) : (cell ?? ''),
-  );
+  ).slice(0, mostCellChars);
 }
 
 export async function readXlsx(
