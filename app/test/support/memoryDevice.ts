@@ -3,8 +3,8 @@ import type {Credential, Device} from '../../src/services/device/Device';
 type StorageCall = keyof Device['storage'];
 
 /** A device whose storage lasts as long as the object, so that it can be restarted. */
-export function memoryDevice({serverUrl = '', stored = {}} = {}) {
-  const values = new Map<string, string>(Object.entries(stored));
+export function memoryDevice({serverUrl = ''} = {}) {
+  const values = new Map<string, string>();
   const watchers = new Set<() => void>();
   let credential: Credential | null = null;
 

@@ -20,9 +20,9 @@ export class Phone {
   /** Runs after each change to the store, across restarts. */
   onChange = () => {};
 
-  constructor(link: Link, stored = {}) {
+  constructor(link: Link) {
     this.link = link;
-    this.device = memoryDevice({serverUrl: link.url, stored});
+    this.device = memoryDevice({serverUrl: link.url});
   }
 
   get do() {

@@ -24,12 +24,9 @@ export function testMarket() {
   const signIn = async (phone: Phone, email: string) =>
     phone.do.signIn({email, code: await codeFor(email)});
 
-  async function newPhone({
-    url = server.url,
-    stored = (_url: string) => ({}),
-  } = {}) {
+  async function newPhone(url = server.url) {
     const link = await startLink(url);
-    const phone = new Phone(link, stored(link.url));
+    const phone = new Phone(link);
     phones.push(phone);
     await phone.start();
     return phone;
@@ -90,7 +87,7 @@ export function testMarket() {
         } else {
           await post('/members', {id: memberId, inviteEmail: email, roles});
         }
-        const phone = await newPhone({url});
+        const phone = await newPhone(url);
         await signIn(phone, email);
         await phone.open(stallId);
         return Object.assign(phone, {email, memberId});
