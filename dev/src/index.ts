@@ -17,3 +17,4 @@ export type {FailSwitch} from './standIn/switches';
 export {openStall, type CabbageStall} from './cabbageStall';
 export * from './command';
 export {startPostgres} from './postgres';
+export {Dice, seedSample, type Sample, type SampleOptions} from './sample';

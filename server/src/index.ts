@@ -1,3 +1,4 @@
+export {backUp} from './backup/backup';
 export {migrate} from './db/migrate';
 export {openDatabase, type Location} from './db/open';
 export type {Database} from './db/pool';

@@ -14,6 +14,8 @@ import {listTables, quoted} from './tables';
 const rowsPerPart = 500;
 const asText = {getTypeParser: () => String} as CustomTypesConfig;
 
+type Source = Pick<Database, 'pool' | 'embedded'>;
+
 interface Snapshot {
   migration: number;
   cursors: {name: string; table: string; columns: string[]}[];
@@ -38,7 +40,7 @@ async function openCursors(
 }
 
 async function readSnapshot(
-  {pool, embedded}: Database,
+  {pool, embedded}: Source,
   read: (db: Db, snapshot: Snapshot) => Promise<void>,
 ): Promise<void> {
   if (!embedded) {
@@ -94,7 +96,7 @@ async function* linesOf(
 
 /** Writes every row of one snapshot. The file gets its name only once it is whole and on disk. */
 export async function backUp(
-  database: Database,
+  database: Source,
   file: string,
   options: BackupOptions,
 ): Promise<void> {

@@ -1,3 +1,6 @@
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {
   scratchDatabase,
   startStandIn,
@@ -13,6 +16,9 @@ export const postgresUrl = process.env.TEST_DATABASE_URL;
 
 /** For what only a PostgreSQL server can show, such as two servers on one database. */
 export const describeOnPostgres = postgresUrl ? describe : describe.skip;
+
+/** For what needn't be run again when the tests are on PostgreSQL. */
+export const describeOnEmbedded = postgresUrl ? describe.skip : describe;
 
 export type TestServer = StandIn & {database: Location};
 
@@ -46,4 +52,14 @@ export function testServer(options?: StandInOptions): TestServer {
   afterEach(() => server.switches?.clear());
   afterAll(() => server.stop?.());
   return server;
+}
+
+/** Gives paths in a folder that lasts as long as the file or `describe`. */
+export function testFolder(): (...names: string[]) => string {
+  let folder: string;
+  beforeAll(() => {
+    folder = mkdtempSync(join(tmpdir(), 'steelyard-test-'));
+  });
+  afterAll(() => rmSync(folder, {recursive: true}));
+  return (...names) => join(folder, ...names);
 }
