@@ -27,23 +27,35 @@ const chinese = {
   fontSize: 23,
 };
 
+/** A stretch of Latin or of Chinese, without the outer spaces that SVG would drop. */
+const oneScript = /[!-~]+(?: [!-~]+)*|[^ -~]+/g;
+
+const dotsOf = (text: string) => cellsOf(text) * cellDots;
+
 /** Each character is pinned to its cell, so columns line up whatever fonts the device has. */
 function RunOfText({run}: {run: Run}) {
-  let nextX = 0;
-  const pieces = (run.text.match(/[ -~]+|[^ -~]+/g) ?? []).map(text => ({
-    // SVG would collapse ordinary spaces.
-    text: text.replace(/ /g, '\u00a0'),
-    font: /[ -~]/.test(text) ? latin : chinese,
-    x: [...text].map(character => {
-      const x = nextX;
-      nextX += cellsOf(character) * cellDots;
-      return x;
-    }),
-  }));
+  const pieces = [...run.text.matchAll(oneScript)].map(({0: text, index}) => {
+    let nextX = dotsOf(run.text.slice(0, index));
+    return {
+      // In a browser, toDataURL would turn straight quotes into apostrophes.
+      text: text.replace(/"/g, '”'),
+      font: /[!-~]/.test(text) ? latin : chinese,
+      x: [...text].map(character => {
+        const x = nextX;
+        nextX += dotsOf(character);
+        return x;
+      }),
+    };
+  });
   return (
     <>
       {run.inverted && (
-        <Rect y={1} width={nextX} height={lineDots - 2} fill={inkColor} />
+        <Rect
+          y={1}
+          width={dotsOf(run.text)}
+          height={lineDots - 2}
+          fill={inkColor}
+        />
       )}
       {pieces.map(({text, font, x}) => (
         <Text
