@@ -6,6 +6,15 @@ import reactNativeWeb from 'vite-plugin-react-native-web';
 export default defineConfig({
   plugins: [
     reactNativeWeb(),
+    // React Native Elements doesn't declare `sideEffects`, so all of it would be shipped.
+    {
+      name: 'drop-unused-elements',
+      apply: 'build',
+      transform: {
+        filter: {id: /@rneui[\\/]/},
+        handler: () => ({moduleSideEffects: false}),
+      },
+    },
     // Keeps the whole app in the browser, so that it opens with no signal.
     VitePWA({
       injectRegister: 'script-defer',

@@ -30,7 +30,7 @@ interface Props {
 }
 
 /** The six boxes, which sign in as the last is filled, and the wait for another code. */
-export function CodeStep({
+export default function CodeStep({
   sent: {email, resendAtMs},
   resending,
   onResend,

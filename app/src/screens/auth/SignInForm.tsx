@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Notice,
+  onDemand,
   PasswordField,
   SubmitContext,
   TextField,
@@ -21,7 +22,9 @@ import {
   useSessionActions,
 } from '../../store/hooks';
 import {hasKeyboard} from '../../utils';
-import {CodeStep, type SentCode} from './CodeStep';
+import type {SentCode} from './CodeStep';
+
+const CodeStep = onDemand(() => import('./CodeStep'));
 
 const credentials = z.object({email, password: z.string()});
 
