@@ -120,12 +120,13 @@ CREATE INDEX records_by_contact ON records (stall_id, contact_id, kind, day, occ
   WHERE contact_id IS NOT NULL;
 CREATE INDEX records_by_truckload ON records (stall_id, truckload_id, kind, day, occurred_at, seq)
   WHERE truckload_id IS NOT NULL;
+-- IS NOT NULL keeps these three from the plans of queries that don't ask for that field.
 CREATE UNIQUE INDEX tickets_by_number ON records (stall_id, ((body -> 'number')::integer), day)
-  WHERE kind = 'ticket';
+  WHERE kind = 'ticket' AND (body -> 'number')::integer IS NOT NULL;
 CREATE INDEX tickets_by_slip_code ON records (stall_id, (body ->> 'slipCode') COLLATE "C")
-  WHERE kind = 'ticket';
+  WHERE kind = 'ticket' AND (body ->> 'slipCode') COLLATE "C" IS NOT NULL;
 CREATE INDEX purchases_by_type ON records (stall_id, (body ->> 'type'), day, occurred_at, seq)
-  WHERE kind = 'purchase';
+  WHERE kind = 'purchase' AND body ->> 'type' IS NOT NULL;
 CREATE INDEX openings_by_subject
   ON records (stall_id, coalesce(body ->> 'contactId', body ->> 'accountId', body ->> 'productId'))
   WHERE kind = 'opening';
@@ -365,5 +366,10 @@ ALTER TABLE products ALTER stall_id SET (n_distinct = 1);
 ALTER TABLE truckloads ALTER stall_id SET (n_distinct = 1);
 ALTER TABLE lots ALTER stall_id SET (n_distinct = 1);
 ALTER TABLE counts ALTER stall_id SET (n_distinct = 1);
+-- Nor may it pass over these columns' indexes because one value fills them so far.
+ALTER TABLE records ALTER contact_id SET (n_distinct = 500), ALTER truckload_id SET (n_distinct = 500);
+ALTER TABLE postings ALTER subject_id SET (n_distinct = 500), ALTER truckload_id SET (n_distinct = 500);
+ALTER TABLE stock_moves ALTER product_id SET (n_distinct = 50), ALTER truckload_id SET (n_distinct = 500);
+ALTER TABLE activity ALTER user_id SET (n_distinct = 20), ALTER kind SET (n_distinct = 8);
 -- Sorting bodies is most of the work of ANALYZE, and no query compares them.
 ALTER TABLE records ALTER body SET STATISTICS 0;

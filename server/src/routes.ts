@@ -21,6 +21,8 @@ import type {Route} from './http/route';
 export const routes: Route[] = [
   ...batchRoutes,
   ...changeRoutes,
+  ...handoverRoutes,
+  ...recordRoutes,
   ...authRoutes,
   ...stallRoutes,
   ...memberRoutes,
@@ -29,8 +31,6 @@ export const routes: Route[] = [
   ...contactRoutes,
   ...productRoutes,
   ...fundAccountRoutes,
-  ...handoverRoutes,
-  ...recordRoutes,
   ...stockRoutes,
   ...truckloadRoutes,
   ...statementRoutes,

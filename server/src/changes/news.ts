@@ -1,3 +1,4 @@
+import type {EventEmitter} from 'node:events';
 import {statement} from '../db/sql';
 import type {Resources} from '../services';
 
@@ -34,8 +35,13 @@ export class News {
       ?.forEach(waiter => seq > waiter.since && waiter.wake());
   }
 
-  /** Resolves once the stall is past `since`, or after `waitMs`. */
-  wait(stallId: string, since: number, waitMs: number): Promise<void> {
+  /** Resolves once the stall is past `since`, after `waitMs`, or when `reply` closes. */
+  wait(
+    stallId: string,
+    since: number,
+    waitMs: number,
+    reply: EventEmitter,
+  ): Promise<void> {
     if (this.resources.stopping.aborted) {
       return Promise.resolve();
     }
@@ -43,6 +49,7 @@ export class News {
       const waiters = this.waiters.get(stallId) ?? new Set();
       const wake = () => {
         clearTimeout(timer);
+        reply.off('close', wake);
         waiters.delete(waiter);
         if (waiters.size === 0) {
           this.waiters.delete(stallId);
@@ -51,6 +58,7 @@ export class News {
       };
       const waiter = {since, wake};
       const timer = setTimeout(wake, waitMs);
+      reply.on('close', wake);
       this.waiters.set(stallId, waiters.add(waiter));
       this.pollSoon();
     });

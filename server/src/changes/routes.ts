@@ -1,7 +1,10 @@
-import {endpoints} from '@steelyard/ledger';
+import {endpoints, Refusal} from '@steelyard/ledger';
 import {route, type Route} from '../http/route';
 import {readChanges} from './read';
 import {head} from './sql';
+
+/** In a rush a device is behind each time it asks. Without a pause, it would read after every commit. */
+const gatherMs = 200;
 
 export const changeRoutes: Route[] = [
   route(endpoints.readChanges, async call => {
@@ -17,7 +20,13 @@ export const changeRoutes: Route[] = [
       stall?.seq === query.since &&
       stall.epoch === (query.epoch ?? stall.epoch)
     ) {
-      await writer.news.wait(stallId, query.since, query.waitMs);
+      await writer.news.wait(stallId, query.since, query.waitMs, call.res);
+    } else if (query.since > 0 && query.waitMs > 0) {
+      const waitMs = Math.min(query.waitMs, gatherMs);
+      await writer.news.wait(stallId, Infinity, waitMs, call.res);
+    }
+    if (call.req.socket.destroyed) {
+      throw new Refusal('unavailable', 'The device has hung up.');
     }
     return readChanges(call, stallId, caller.userId, query);
   }),

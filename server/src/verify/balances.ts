@@ -101,6 +101,15 @@ export const balanceChecks: Check[] = [
       "SELECT day, product_id, -qty_milli, net_cents FROM stock_moves WHERE stall_id = $1 AND reason = 'sale'",
   }),
   comparison({
+    keys: 'day, product_id',
+    figures: {'change in own stock': 'qty'},
+    name: `${productName('t.product_id')} || ' on ' || t.day`,
+    stored:
+      'SELECT day, product_id, own_milli FROM product_days WHERE stall_id = $1',
+    books:
+      'SELECT day, product_id, qty_milli FROM stock_moves WHERE stall_id = $1 AND truckload_id IS NULL',
+  }),
+  comparison({
     keys: 'stall_id',
     figures: {value: 'cents'},
     name: "'all stock'",

@@ -66,6 +66,10 @@ export async function nameTasks(
   const customers = new Map(items.map(item => [item.id, item.customerId]));
   for (const item of items) {
     named.addNames(item);
+    if (target && item.side === 'credit') {
+      // A void may pay money back at the moment that it came.
+      named.addMoment(item.at);
+    }
     if (item.id === target?.record.id) {
       named.addReach(item.customerId, ['debt', 'credit'], item.standingCents);
     }
@@ -101,6 +105,7 @@ async function loadMovedSince(
 
 function loadSets({tx, stallId}: Locked, named: Named, tasks: Task[]) {
   const lots = [...named.lots.values()];
+  const spans = [...named.spans.values()];
   return sql.named(
     tx,
     stallId,
@@ -114,8 +119,8 @@ function loadSets({tx, stallId}: Locked, named: Named, tasks: Task[]) {
     [...named.days],
     JSON.stringify([...named.reach.values()]),
     [...named.accountIds, ...named.lots.keys()],
-    named.earliest,
-    named.latest,
+    spans.map(span => span.from),
+    spans.map(span => span.to),
   );
 }
 
@@ -143,7 +148,7 @@ export async function loadNamed(
           ])
         : [],
       settles || any(({request}) => 'nextDay' in request && request.nextDay)
-        ? sql.settlements(tx, stallId, named.earliest.slice(0, 10))
+        ? sql.settlements(tx, stallId, [...named.days])
         : [],
       settles ? sql.staff(tx, stallId) : [],
       loadMovedSince(locked, named, tasks[0]!),

@@ -33,6 +33,9 @@ export const items = statement<Item>(
   `SELECT ${itemColumns} FROM items WHERE stall_id = $1 AND id = ANY ($2)`,
 );
 
+const countsOfSubject =
+  'SELECT * FROM standing_counts WHERE stall_id = $1 AND subject = named.subject';
+
 const namedSets = {
   posted: `
     SELECT id, created_by AS "createdBy", request_hash AS "requestHash"
@@ -77,17 +80,19 @@ const namedSets = {
         ORDER BY rank, at, place LIMIT 1) i
       WHERE walk.left_cents > 0)
     SELECT ${itemColumns} FROM walk`,
-  // Each subject's counts from $12 up to the first after $13. Most often the stall has none so late.
+  // Each subject's counts within each span, and the first after it. Most often the stall has none so late.
   counts: `
-    SELECT c.subject, c.day, ${asMoment('c.at')} AS at, c.place, c.record_id AS "recordId",
+    SELECT DISTINCT ON (c.at, c.place, c.subject)
+      c.subject, c.day, ${asMoment('c.at')} AS at, c.place, c.record_id AS "recordId",
       c.created_by AS "createdBy", c.cost_cents AS "costCents", c.cost_units AS "costUnits"
-    FROM unnest($11::text[]) named (subject), LATERAL (
-      (SELECT * FROM standing_counts WHERE stall_id = $1 AND subject = named.subject AND at BETWEEN $12 AND $13)
+    FROM (
+      SELECT * FROM unnest($12::timestamptz[], $13::timestamptz[]) span (first, last)
+      WHERE first <= (SELECT max(at) FROM counts WHERE stall_id = $1) OFFSET 0
+    ) span, unnest($11::text[]) named (subject), LATERAL (
+      (${countsOfSubject} AND at BETWEEN span.first AND span.last)
       UNION ALL
-      (SELECT * FROM standing_counts WHERE stall_id = $1 AND subject = named.subject AND at > $13
-       ORDER BY at, place LIMIT 1)) c
-    WHERE (SELECT max(at) FROM counts WHERE stall_id = $1) >= $12
-    ORDER BY c.at, c.place`,
+      (${countsOfSubject} AND at > span.last ORDER BY at, place LIMIT 1) OFFSET 0) c
+    ORDER BY c.at, c.place, c.subject`,
 };
 
 type NamedSets = Pick<Loaded & {posted: Posted[]}, keyof typeof namedSets>;
@@ -107,7 +112,7 @@ export const opened = statement<{id: string}>(`
 
 export const settlements = statement<StandingSettlement>(`
   SELECT day, body ->> 'cashierId' AS "cashierId", body -> 'closesDay' AS "closesDay", occurred_at AS "closedAt"
-  FROM records r WHERE stall_id = $1 AND kind = 'settlement' AND day >= $2::date - 2 AND ${stands}`);
+  FROM records r WHERE stall_id = $1 AND kind = 'settlement' AND day = ANY ($2) AND ${stands}`);
 
 export const staff = statement<{id: string}>(
   'SELECT user_id AS id FROM members WHERE stall_id = $1',

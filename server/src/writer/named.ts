@@ -43,9 +43,8 @@ export class Named {
     string,
     Pick<Item, 'customerId' | 'side'> & {cents: number}
   >();
-  earliest = '9999';
-  latest = '';
-  private readonly dates = new Set<string>();
+  /** When their lines may stand, by date, so that the years between two moments aren't read. */
+  readonly spans = new Map<string, {from: string; to: string}>();
 
   addNames(thing: object, truckloadOfLines?: string): void {
     const naming: Naming = thing;
@@ -75,12 +74,14 @@ export class Named {
   }
 
   /** The stall's settings aren't known yet, so this notes each day that the moment may fall on. */
-  addMoment(moment: string): void {
-    this.earliest = moment < this.earliest ? moment : this.earliest;
-    this.latest = moment > this.latest ? moment : this.latest;
+  addMoment(moment: string, orUntil = moment): void {
     const date = moment.slice(0, 10);
-    if (!this.dates.has(date)) {
-      this.dates.add(date);
+    const span = this.spans.get(date);
+    if (span) {
+      span.from = moment < span.from ? moment : span.from;
+      span.to = orUntil > span.to ? orUntil : span.to;
+    } else {
+      this.spans.set(date, {from: moment, to: orUntil});
       addAll(
         this.days,
         [-2, -1, 0, 1, 2, 3].map(count => addDays(date, count)),
@@ -94,9 +95,9 @@ export class Named {
     if (kind === 'opening') {
       this.addMoment(beginning.at);
     } else if (kind === 'settlement') {
-      this.addMoment(
-        `${addDays(request.day < moment ? request.day : moment.slice(0, 10), -2)}T00:00:00.000Z`,
-      );
+      const day = request.day < moment ? request.day : moment.slice(0, 10);
+      const midnight = (days: number) => `${addDays(day, days)}T00:00:00.000Z`;
+      this.addMoment(midnight(-2), midnight(3));
     }
   }
 

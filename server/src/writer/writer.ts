@@ -37,6 +37,15 @@ function takeGroup(queue: Waiting[]): Waiting[] {
   return queue.splice(0, loner < 0 ? mostTasksPerGroup : Math.max(loner, 1));
 }
 
+/** A request that has arrived takes this many turns of the event loop to reach a queue. */
+const turnsToQueue = 4;
+
+async function letRequestsIn(): Promise<void> {
+  for (let turn = 0; turn < turnsToQueue; turn++) {
+    await setImmediate();
+  }
+}
+
 /** A data exception or a broken constraint: one record's fault, not the database's. */
 const isRecordsFault = (error: unknown): error is pg.DatabaseError =>
   error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');
@@ -96,12 +105,16 @@ export class Writer {
   }
 
   private async drain(stallId: string, queue: Waiting[]): Promise<void> {
+    // The embedded database works in this thread, so starting it early overlaps with nothing.
+    const isEmbedded = this.resources.db.options.max === 1;
+    await letRequestsIn();
     while (queue.length > 0) {
-      // Requests that arrived together reach the queue within one turn of the event loop.
-      await setImmediate();
       const group = takeGroup(queue);
       await this.run(stallId, group);
       this.statistics.noteWrites(group.length);
+      if (isEmbedded) {
+        await letRequestsIn();
+      }
     }
     this.queues.delete(stallId);
   }
