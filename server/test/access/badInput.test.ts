@@ -13,6 +13,9 @@ let stall;
 beforeAll(async () => {
   server.clock.set('2027-03-10T05:00:00+08:00');
   stall = await staffedStall(server);
+  // Odd input may well close the day, and then only an Owner can write.
+  const {owner} = stall.people;
+  Object.assign(stall.people, {sales: owner, cashier: owner, stock: owner});
 });
 
 const nilId = '00000000-0000-0000-0000-000000000000';
