@@ -12,7 +12,9 @@ test.each([
     SMTP_URL: '',
     ...settings,
   });
+  const say = jest.spyOn(console, 'log').mockImplementation().mockClear();
   const catcher = await catchMailIfLocal();
   await catcher?.stop();
   expect(process.env.SMTP_URL === catcher?.url).toBe(shown);
+  expect(say).toHaveBeenCalledTimes(Number(shown));
 });

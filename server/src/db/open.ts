@@ -1,7 +1,6 @@
 import type {Logger} from 'pino';
 import {Failure, reasonOf} from '../failure';
 import {openEmbedded} from './embedded/open';
-import {plannerSettings} from './planner';
 import {createPool, type Database} from './pool';
 
 export type Location =
@@ -14,9 +13,6 @@ async function openPostgres(url: string, log: Logger): Promise<Database> {
     {
       connectionString: url,
       application_name: 'steelyard',
-      options: ['TimeZone=UTC', 'DateStyle=ISO', ...plannerSettings]
-        .map(setting => `-c ${setting}`)
-        .join(' '),
       connectionTimeoutMillis: 15_000,
       idleTimeoutMillis: 300_000,
       keepAlive: true,

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type {Logger} from 'pino';
+import {plannerSettings} from './planner';
 import {types} from './types';
 
 export interface Database {
@@ -11,14 +12,29 @@ export interface Database {
   close(): Promise<void>;
 }
 
+// Set in the session, since an `options` in DATABASE_URL would replace ours at start-up.
+const setUpSession = [
+  'search_path=public',
+  "TimeZone='UTC'",
+  'DateStyle=ISO',
+  ...plannerSettings,
+]
+  .map(setting => `SET ${setting}`)
+  .join(';');
+
 export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
-  const pool = new pg.Pool({...config, types, pipeline: true});
-  // An 'error' that nobody hears ends the process, and the pool hears only its idle clients.
-  pool.on('connect', client =>
-    client.on('error', ({message}) =>
-      log.warn(`A connection to the database was lost: ${message}`),
-    ),
-  );
+  const pool = new pg.Pool({
+    ...config,
+    types,
+    pipeline: true,
+    onConnect(client) {
+      // An 'error' that nobody hears ends the process, and the pool hears only its idle clients.
+      client.on('error', ({message}) =>
+        log.warn(`A connection to the database was lost: ${message}`),
+      );
+      return client.query(setUpSession);
+    },
+  });
   pool.on('error', () => {});
   return pool;
 }

@@ -6,6 +6,7 @@ import {
   mkdirSync,
   openSync,
   readdirSync,
+  statSync,
 } from 'node:fs';
 import {readdir, rename, rm} from 'node:fs/promises';
 import {join} from 'node:path';
@@ -15,6 +16,11 @@ import {Failure, reasonOf} from '../../failure';
 import {Engine} from './engine';
 
 const ownNames = /^(lock|database|backups)$/;
+
+const folderIn = (dataDir: string) => join(dataDir, 'database');
+
+export const hasDatabase = (dataDir: string): boolean =>
+  existsSync(folderIn(dataDir));
 
 function openLockFile(dataDir: string): number {
   try {
@@ -32,8 +38,22 @@ function openLockFile(dataDir: string): number {
   }
 }
 
+/** Files that root added would keep the server's own user out of its database. */
+function refuseRootAsGuest(dataDir: string) {
+  if (
+    process.getuid?.() === 0 &&
+    hasDatabase(dataDir) &&
+    statSync(folderIn(dataDir)).uid !== 0
+  ) {
+    throw new Failure(
+      `The database in ${dataDir} belongs to another user. Run this as that user, not as root.`,
+    );
+  }
+}
+
 /** Returns what lets go of the folder. The system does that too, however the process ends. */
 export function lockDataDir(dataDir: string): () => void {
+  refuseRootAsGuest(dataDir);
   const fd = openLockFile(dataDir);
   if (!tryLock(fd)) {
     closeSync(fd);
@@ -44,12 +64,9 @@ export function lockDataDir(dataDir: string): () => void {
   return () => closeSync(fd);
 }
 
-export const hasDatabase = (dataDir: string): boolean =>
-  existsSync(join(dataDir, 'database'));
-
 /** A new database gets its name only once it is whole, so a first start that is cut short does no harm. */
 export async function databaseFolder(dataDir: string): Promise<string> {
-  const folder = join(dataDir, 'database');
+  const folder = folderIn(dataDir);
   if (!hasDatabase(dataDir)) {
     const draft = `${folder}.partial`;
     await rm(draft, {recursive: true, force: true});
