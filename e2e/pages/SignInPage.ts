@@ -35,7 +35,7 @@ export class SignInPage {
   async enter(email: string, stallName: string): Promise<void> {
     await this.app.page.goto(this.server.url);
     await this.signIn(email);
-    await this.app.row(stallName).click();
+    await this.app.screen.getByText(stallName, {exact: true}).click();
     await this.app.tabs.first().waitFor();
   }
 

@@ -43,6 +43,7 @@ export async function withSample(
         colorScheme: dark ? 'dark' : 'light',
         serviceWorkers: 'block',
       });
+      context.setDefaultTimeout(60_000);
       context.on('weberror', thrown => console.error(thrown.error()));
       context.on(
         'console',

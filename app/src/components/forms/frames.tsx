@@ -22,6 +22,35 @@ interface FormProps<Values extends FieldValues, Checked> {
   footer?: ReactNode;
 }
 
+type SaveBarProps = Pick<
+  FormProps<FieldValues, unknown>,
+  'footer' | 'saveLabel' | 'danger'
+> &
+  Pick<ReturnType<typeof useSubmit>, 'failure' | 'busy' | 'submit'>;
+
+function SaveBar({
+  failure,
+  footer,
+  saveLabel,
+  danger,
+  busy,
+  submit,
+}: SaveBarProps) {
+  const {t} = useTranslation();
+  return (
+    <>
+      {failure && <Notice tone="error" message={failure} />}
+      {footer}
+      <Button
+        label={saveLabel ?? t('common.save')}
+        danger={danger}
+        busy={busy}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
 /** A page with a Save bar. Its `onSave` also leaves the page, or renews the form. */
 export function FormScreen<Values extends FieldValues, Checked>({
   form,
@@ -32,7 +61,6 @@ export function FormScreen<Values extends FieldValues, Checked>({
   footer,
   ...screen
 }: FormProps<Values, Checked> & ScreenProps) {
-  const {t} = useTranslation();
   const {submit, busy, saving, changed, failure} = useSubmit(form, onSave);
   useDiscardGuard(askToDiscard && changed, saving);
   return (
@@ -40,16 +68,7 @@ export function FormScreen<Values extends FieldValues, Checked>({
       <Screen
         {...screen}
         footer={
-          <>
-            {failure && <Notice tone="error" message={failure} />}
-            {footer}
-            <Button
-              label={saveLabel ?? t('common.save')}
-              danger={danger}
-              busy={busy}
-              onPress={submit}
-            />
-          </>
+          <SaveBar {...{failure, footer, saveLabel, danger, busy, submit}} />
         }
       />
     </SubmitContext>
@@ -89,16 +108,7 @@ export function FormDialog<Values extends FieldValues, Checked>({
     </>
   );
   const saveBar = (
-    <>
-      {failure && <Notice tone="error" message={failure} />}
-      {footer}
-      <Button
-        label={saveLabel ?? t('common.save')}
-        danger={danger}
-        busy={busy}
-        onPress={submit}
-      />
-    </>
+    <SaveBar {...{failure, footer, saveLabel, danger, busy, submit}} />
   );
   return (
     <SubmitContext value={submit}>
