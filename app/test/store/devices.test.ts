@@ -35,7 +35,7 @@ test("a clerk's ticket is on the cashier's phone within 2 s", async () => {
 });
 
 describeOnPostgres('with two server processes', () => {
-  test("a clerk's ticket is on the cashier's phone within 2 s", async () => {
+  test('a ticket sent to one is on a phone served by the other within 2 s', async () => {
     server.clock.reset();
     const second = fork(
       require.resolve('./support/secondServer.ts'),
