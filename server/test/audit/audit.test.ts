@@ -4,7 +4,7 @@ import {verify} from '../../src/verify/verify';
 import {testServer} from '../support';
 import {hasHledger, journal} from './journal';
 import * as review from './review';
-import {play} from './stall/play';
+import {play, yetToHappen} from './stall/play';
 
 const records = Number(process.env.AUDIT_RECORDS ?? 1_500);
 const seed = Number(process.env.AUDIT_SEED ?? 1);
@@ -36,26 +36,7 @@ describe(`after ${records} records from seed ${seed}`, () => {
   });
 
   test('every kind of record, void and mishap has happened, and all is sent', () => {
-    const voidable = [
-      '/purchases',
-      '/tickets',
-      '/stocktakes',
-      '/stock-transfers',
-      '/openings',
-      '/write-offs',
-      '/settlements',
-    ];
-    const events = [
-      ...voidable.flatMap(path => [path, `${path}/void`]),
-      ...'/commission-changes /cash-entries/void approved replayed slip'.split(
-        ' ',
-      ),
-      ...'ticket total_debt other_in daily truckload purchase consignor other_out transfer'.split(
-        ' ',
-      ),
-      ...'insufficient_funds insufficient_stock more_than_owed'.split(' '),
-    ];
-    expect(events.filter(event => world.tally.at(event) === 0)).toEqual([]);
+    expect(yetToHappen(world)).toEqual([]);
     expect(world.auditor.corrections).toBeGreaterThan(0);
     expect([world.unsent.length, world.mistakes.length]).toEqual([0, 0]);
   });

@@ -60,3 +60,24 @@ check('the largest record is exact to the cent', async s => {
     worth: 666_659_999_33,
   });
 });
+
+check('goods worth more than the books can hold are refused', async s => {
+  s.opening(1_000_000_00, {productId: s.cabbage, qty: '0.001'});
+  s.answers('invalid', s.stocktake(1_000_000));
+  s.answers('invalid', s.sell(1_000_000, 1));
+  await s.shows({stock: '0.001', profitCents: 0});
+});
+
+check(
+  'the odd cent of a discount falls on the line with the largest remainder',
+  async s => {
+    const lines = [1_00, 2_00].map(unitPriceCents =>
+      s.line(1, {unitPriceCents}),
+    );
+    await s.shows({
+      [s.ticket(lines, {discountCents: 1})]: {
+        lines: [{netCents: 1_00}, {netCents: 1_99}],
+      },
+    });
+  },
+);

@@ -170,6 +170,21 @@ describe('stock', () => {
     await s.shows({stock: '65', stockLossCents: 6_00});
   });
 
+  check('late tickets sent together each correct their own count', async s => {
+    seventyInStock(s);
+    s.stocktake(60, at('07:00'));
+    s.stocktake(55, at('09:00'));
+    const causes = [
+      s.sell(10, 2_00, at('06:00')),
+      s.sell(5, 2_00, at('08:00')),
+    ];
+    const moves = await s.list('/stock-moves');
+    expect(moves.filter(move => move.causeId)).toMatchObject([
+      {causeId: causes[1], at: moment('09:00')},
+      {causeId: causes[0], at: moment('07:00')},
+    ]);
+  });
+
   check('a void stocktake takes no correction', async s => {
     seventyInStock(s);
     s.void(s.stocktake(60, at('09:00')));

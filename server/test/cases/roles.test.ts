@@ -45,6 +45,7 @@ check('each role reads only its own lists', async s => {
   trade(s);
   const readers = {
     '/tickets': 'clerk cashier',
+    '/fund-accounts': 'clerk cashier',
     '/products': 'clerk cashier keeper',
     '/stock': 'clerk cashier keeper',
     '/truckloads': 'clerk cashier keeper',
@@ -83,7 +84,7 @@ check(
     trade(s);
     async function seenBy(who) {
       const having = async (path, figure) =>
-        (await s.list(path, who))
+        ((await s.call('GET', path, undefined, who)).body.items ?? [])
           .filter(row => figure in row)
           .map(row => row.name ?? figure);
       return [

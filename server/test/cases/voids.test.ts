@@ -164,3 +164,17 @@ check("a cashier can't reopen the day that they closed", async s => {
   s.answers('forbidden', s.cashier.void(settlement));
   await s.shows({[settlement]: {voided: null}});
 });
+
+check(
+  'money entered for the next day is not paid back on an earlier one',
+  async s => {
+    const ticket = s.sell(1, 60_00, at('05:00'));
+    s.settle(0, 0, at('10:00'));
+    s.cashier.against([ticket], 60_00, {nextDay: true});
+    s.void(ticket);
+    expect(await s.list(`/fund-accounts/${s.cash}/statement`)).toMatchObject([
+      {day: jan(8), balanceCents: 0},
+      {day: jan(8), balanceCents: 60_00},
+    ]);
+  },
+);

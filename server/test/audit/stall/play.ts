@@ -9,6 +9,27 @@ import {World} from './world';
 const roundsPerDay = 8;
 const roundMs = 2 * 3_600_000;
 
+const voidable = [
+  '/purchases',
+  '/tickets',
+  '/stocktakes',
+  '/stock-transfers',
+  '/openings',
+  '/write-offs',
+  '/settlements',
+];
+const events = [
+  ...voidable.flatMap(path => [path, `${path}/void`]),
+  ...'/commission-changes /cash-entries/void approved replayed slip'.split(' '),
+  ...'ticket total_debt other_in daily truckload purchase consignor other_out transfer'.split(
+    ' ',
+  ),
+  ...'insufficient_funds insufficient_stock more_than_owed'.split(' '),
+];
+
+export const yetToHappen = world =>
+  events.filter(event => world.tally.at(event) === 0);
+
 async function playRound(world, deeds) {
   const {dice} = world;
   world.now += 1;
@@ -73,7 +94,9 @@ export async function play(server, {records, seed}) {
   const deedsPerRound = Math.ceil(records / days / roundsPerDay);
   world.trouble = Math.min(1, 30 / deedsPerRound);
   await setUp(world, 6 + Math.floor(records / 500));
-  while (world.tally.at('records') < records && !world.auditor.findings[0]) {
+  // Parallel senders make no two runs quite alike, so a rare event is given more time.
+  const enough = () => records * (yetToHappen(world).length > 0 ? 4 : 1);
+  while (world.tally.at('records') < enough() && !world.auditor.findings[0]) {
     await playDay(world, deedsPerRound);
   }
   await windUp(world);

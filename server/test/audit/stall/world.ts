@@ -1,5 +1,4 @@
-import {ok} from '@steelyard/dev';
-import {Dice} from '../../../../dev/src/sample';
+import {Dice, ok} from '@steelyard/dev';
 import {sums, thousandths} from '../auditor/arithmetic';
 import {Auditor, tradingDay} from '../auditor/auditor';
 import {lotName} from '../auditor/books';
