@@ -1,0 +1,92 @@
+import {isOwing} from '@steelyard/ledger';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Notice} from '../../../../components';
+import {useCanOpen, type RouteProps} from '../../../../navigation';
+import {useRecord} from '../../../../store/hooks';
+import {RecordScreen, useMayVoid} from '../../records/RecordScreen';
+import {VoidDialog} from '../../records/VoidDialog';
+import {useSheets, useTicketSheet} from '../../sheets';
+import {TicketCards} from './TicketCards';
+import {VoidOutcome} from './VoidOutcome';
+import {ticketName} from './words';
+
+export default function TicketScreen({
+  route,
+  navigation,
+}: RouteProps<'Ticket'>) {
+  const {t} = useTranslation();
+  const {id} = route.params;
+  const canOpen = useCanOpen();
+  const sheets = useSheets();
+  const ticketSheet = useTicketSheet();
+  const loaded = useRecord('ticket', id);
+  const ticket = loaded.record;
+  const [rewriting, setRewriting] = useState(false);
+
+  const refused = ticket?.sync === 'refused';
+  const buttons = [
+    useMayVoid(ticket) && {
+      kind: 'outline' as const,
+      label: t('sales.rewrite.action'),
+      onPress: () => setRewriting(true),
+    },
+    refused && {
+      label: t('sales.correct'),
+      onPress: () => navigation.navigate('TicketEditor', {correctId: id}),
+    },
+    ticket !== undefined &&
+      !refused &&
+      isOwing(ticket) &&
+      canOpen('ReceiptForm') && {
+        label: t('sales.receive'),
+        onPress: () =>
+          navigation.navigate('ReceiptForm', {
+            category: 'ticket',
+            ticketId: id,
+            ...(ticket.customerId && {contactId: ticket.customerId}),
+          }),
+      },
+  ].filter(button => button !== false);
+
+  return (
+    <RecordScreen
+      title={ticket ? ticketName(ticket, t) : t('terms.ticket')}
+      loaded={loaded}
+      actions={[
+        ticket && {
+          icon: 'printer-outline',
+          label: t('common.print'),
+          onPress: () => sheets.print(ticketSheet(ticket, {reprint: true})),
+        },
+      ]}
+      explainVoid={isSlip =>
+        ticket && <VoidOutcome ticket={ticket} isSlip={isSlip} />
+      }
+      buttons={
+        buttons.length > 0 &&
+        buttons.map(button => <Button key={button.label} grow {...button} />)
+      }>
+      {shown => (
+        <>
+          <TicketCards ticket={shown} />
+          {rewriting && (
+            <VoidDialog
+              record={shown}
+              saveLabel={t('sales.rewrite.open')}
+              explainVoid={() => <Notice message={t('sales.rewrite.notYet')} />}
+              onVoid={({reason, occurredAt}) =>
+                navigation.navigate('TicketEditor', {
+                  rewriteId: id,
+                  reason,
+                  ...(occurredAt && {slip: 'yes'}),
+                })
+              }
+              onClose={() => setRewriting(false)}
+            />
+          )}
+        </>
+      )}
+    </RecordScreen>
+  );
+}

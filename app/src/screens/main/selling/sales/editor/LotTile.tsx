@@ -1,0 +1,64 @@
+import type {LotRef} from '@steelyard/ledger';
+import {memo} from 'react';
+import {Quantity, Text, Touchable} from '../../../../../components';
+import {radius, space, themedStyles} from '../../../../../theme';
+import type {Tile} from '../draft/tiles';
+import {useSource} from '../words';
+
+interface Props extends Tile {
+  width: number;
+  height: number;
+  onTicket: boolean;
+  /** Enter would take this one. */
+  aimedAt: boolean;
+  onPick: (lot: LotRef) => void;
+}
+
+export const LotTile = memo(({width, height, onPick, ...tile}: Props) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      tabIndex={-1}
+      onPress={() => onPick(tile)}
+      style={[
+        styles.tile,
+        {width, height},
+        tile.onTicket && styles.onTicket,
+        tile.aimedAt && styles.aimedAt,
+      ]}>
+      <Text bold numberOfLines={1} tone={tile.qty === '0' ? 'muted' : 'text'}>
+        {tile.name}
+      </Text>
+      <Text
+        size="caption"
+        tone={tile.truckloadId ? 'accent' : 'muted'}
+        numberOfLines={1}>
+        {useSource(tile.truckloadId)}
+      </Text>
+      <Quantity
+        qty={tile.qty}
+        unit={tile.unit}
+        size="small"
+        bold={false}
+        numberOfLines={1}
+      />
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  tile: {
+    flexShrink: 1,
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    userSelect: 'none',
+  },
+  onTicket: {backgroundColor: colors.selected, borderColor: colors.primary},
+  aimedAt: {
+    borderColor: colors.primary,
+    boxShadow: `inset 0 0 0 2px ${colors.primary}`,
+  },
+}));

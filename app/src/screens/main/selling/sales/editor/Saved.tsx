@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Amount,
+  Button,
+  Icon,
+  Row,
+  Text,
+  TicketBadge,
+} from '../../../../../components';
+import {useContact, useRecord} from '../../../../../store/hooks';
+import {space} from '../../../../../theme';
+import {useSheets, useTicketSheet} from '../../../sheets';
+import {SyncBadge} from '../../../sync';
+import {useShortcuts} from '../useShortcuts';
+import {debtText, ticketName, useBuyerName} from '../words';
+
+/** Stands where Save was. The goods and customers stay in reach, and a tap on one begins the next ticket. */
+export function Saved({id, onNext}: {id: string; onNext: () => void}) {
+  const {t} = useTranslation();
+  const sheets = useSheets();
+  const ticketSheet = useTicketSheet();
+  const ticket = useRecord('ticket', id).record;
+  const name = useBuyerName(ticket?.customerId ?? null);
+  const balanceCents = useContact(ticket?.customerId)?.balanceCents;
+  const print = () => ticket && sheets.print(ticketSheet(ticket));
+  useShortcuts({'Ctrl+p': print, 'Ctrl+Enter': onNext});
+  return (
+    <View style={styles.saved}>
+      {ticket && (
+        <View role="status" aria-live="polite" style={styles.summary}>
+          <Icon name="check-circle" color="success" size={32} />
+          <View style={styles.words}>
+            <Text bold>
+              {t('sales.saved', {ticket: ticketName(ticket, t)})}
+            </Text>
+            <Text size="small" numberOfLines={1}>
+              {name}
+            </Text>
+            {balanceCents !== undefined && (
+              <Text size="small" tone="muted">
+                {debtText(balanceCents, t)}
+              </Text>
+            )}
+          </View>
+          <View style={styles.figures}>
+            <Amount size="figure" cents={ticket.totalCents} />
+            {ticket.sync ? (
+              <SyncBadge sync={ticket.sync} />
+            ) : (
+              <TicketBadge status={ticket.status} />
+            )}
+          </View>
+        </View>
+      )}
+      <Row>
+        <Button
+          grow
+          kind="outline"
+          icon="printer-outline"
+          label={t('common.print')}
+          onPress={print}
+        />
+        <Button grow label={t('sales.nextTicket')} onPress={onNext} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  saved: {gap: space.md, paddingTop: space.md},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  words: {flex: 1},
+  figures: {alignItems: 'flex-end'},
+});

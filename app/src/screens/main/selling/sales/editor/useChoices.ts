@@ -1,0 +1,70 @@
+import {newerFirst, type LotRef} from '@steelyard/ledger';
+import {useLayoutEffect, useMemo, useRef, type Dispatch} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../../../../components';
+import {useCurrent, useToday} from '../../../../../store/hooks';
+import {isUntouched, newLine, typedCents} from '../draft/draft';
+import type {Edit, Editing} from '../draft/editing';
+import {lastSale} from '../draft/lastSale';
+
+/** Choosing goods and a customer. These keep their identity, so that a digit redraws neither list. */
+export function useChoices(editing: Editing, edit: Dispatch<Edit>) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const read = useCurrent();
+  const today = useToday();
+  const latest = useRef(editing);
+  useLayoutEffect(() => {
+    latest.current = editing;
+  });
+
+  return useMemo(() => {
+    const heldTickets = () =>
+      [...read('records').values()]
+        .filter(record => record.recordKind === 'ticket')
+        .sort(newerFirst);
+
+    function lineFor(
+      lot: LotRef,
+      customerId: string | null,
+      tickets = heldTickets(),
+    ) {
+      const {
+        priceCents = read('products').get(lot.productId)?.defaultPriceCents,
+        tareQty,
+      } = lastSale(tickets, today, lot, customerId);
+      return newLine(lot, typedCents(priceCents ?? 0), tareQty);
+    }
+
+    return {
+      pickLot(lot: LotRef) {
+        const {customerId} = latest.current.draft;
+        edit({type: 'addLine', line: lineFor(lot, customerId)});
+      },
+
+      pickCustomer(customerId: string | null) {
+        const {lines} = latest.current.draft;
+        const tickets = heldTickets();
+        const prices = lines.map(line =>
+          line.priceTyped
+            ? line.price
+            : lineFor(line, customerId, tickets).price,
+        );
+        edit({type: 'customer', customerId, prices});
+        if (
+          lines.some(
+            (line, index) => !isUntouched(line) && line.price !== prices[index],
+          )
+        ) {
+          toast(t('sales.repriced'));
+        }
+      },
+
+      beginSearch() {
+        if (latest.current.place) {
+          edit({type: 'done'});
+        }
+      },
+    };
+  }, [edit, read, today, t, toast]);
+}
