@@ -23,7 +23,7 @@ interface DialogProps {
   onClose: () => void;
 }
 
-function MomentDialog({moment, onChange, onClose}: DialogProps) {
+export function MomentDialog({moment, onChange, onClose}: DialogProps) {
   const {t} = useTranslation();
   const {timeZone} = useStall();
   const now = useNow();
