@@ -5,8 +5,7 @@ import {
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {Calendar} from '../components/dates/Calendar';
-import {SheetsProvider} from '../screens/main/sheets';
-import {loadRenderer} from '../services/sheets';
+import {preloadSheets, SheetsProvider} from '../screens/main/sheets';
 import {useWide} from '../theme';
 import {keysOf, loadSpeller} from '../utils';
 import {guarded} from './guarded';
@@ -30,7 +29,7 @@ function usePreload() {
       void Promise.allSettled([
         ...parts.map(part => part.preload()),
         loadSpeller(),
-        loadRenderer(),
+        preloadSheets(),
       ]);
     }, preloadAfterMs);
     return () => clearTimeout(timer);

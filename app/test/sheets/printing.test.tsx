@@ -33,6 +33,18 @@ import {
 } from '../../src/store/hooks';
 import {memoryDevice} from '../support/memoryDevice';
 
+jest.mock('react-native-share', () => ({open: jest.fn()}));
+jest.mock('@dr.pogodin/react-native-fs', () => {
+  const files = new Map();
+  return {
+    CachesDirectoryPath: '/caches',
+    exists: async () => false,
+    mkdir: async () => {},
+    writeFile: async (path, base64) => files.set(path, base64),
+    readFile: async path => files.get(path),
+  };
+});
+
 let server;
 let session;
 let till;
@@ -66,6 +78,7 @@ function Phone() {
 beforeAll(async () => {
   server = await startStandIn();
   setPrinterDriver(printer);
+  // Only a real phone can turn the picture into a PNG.
   jest.spyOn(Svg.prototype, 'render').mockImplementation(function () {
     this.toDataURL = done => done('iVBORw0KGgo=');
     return null;

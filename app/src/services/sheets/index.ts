@@ -4,5 +4,5 @@ export {cellsOf} from './layout/text';
 export {shareFiles, sharesByDownload} from './shareFiles';
 export * from './sheet';
 
-/** receiptline and its character tables are large, so they load with the first sheet. */
+/** receiptline and its character tables are large, so they stay out of the first screen's script. */
 export const loadRenderer = () => import('./render');

@@ -22,7 +22,11 @@ interface Props {
   onClose: () => void;
 }
 
-export function SheetDialog({sheet, fault: firstFault, onClose}: Props) {
+export default function SheetDialog({
+  sheet,
+  fault: firstFault,
+  onClose,
+}: Props) {
   const {t} = useTranslation();
   const navigation = useNav();
   const [fault, setFault] = useState(firstFault);

@@ -5,10 +5,16 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
+import {onDemand} from '../../../components';
 import type {PrinterFault} from '../../../services/printer';
-import type {Sheet} from '../../../services/sheets';
-import {SheetDialog} from './SheetDialog';
+import {loadRenderer, type Sheet} from '../../../services/sheets';
 import {usePrint} from './usePrint';
+
+const SheetDialog = onDemand(() => import('./SheetDialog'));
+
+/** Fetches what printing needs, while there is a signal. */
+export const preloadSheets = () =>
+  Promise.all([SheetDialog.preload(), loadRenderer(), import('./printDialog')]);
 
 interface Sheets {
   /** Shows the sheet, with Print and Share. */

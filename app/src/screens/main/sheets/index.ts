@@ -1,3 +1,3 @@
 export {useHandoverSheet} from './handoverSheet';
-export {SheetsProvider, useSheets} from './SheetsProvider';
+export {preloadSheets, SheetsProvider, useSheets} from './SheetsProvider';
 export {useTicketSheet} from './ticketSheet';

@@ -7,7 +7,6 @@ import {
 } from '../../../services/printer';
 import {loadRenderer, type Sheet} from '../../../services/sheets';
 import {usePreference} from '../../../store/hooks';
-import {openPrintDialog} from './printDialog';
 
 /** Draws a sheet for this device's paper. */
 export function useDraw() {
@@ -28,6 +27,7 @@ export function usePrint() {
     async (sheet: Sheet): Promise<PrinterFault | undefined> => {
       const driver = getPrinterDriver();
       try {
+        const {openPrintDialog} = await import('./printDialog');
         if (driver && printer) {
           const {toBytes} = await loadRenderer();
           await driver.print(printer.id, toBytes(sheet, paperMm));

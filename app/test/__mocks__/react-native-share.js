@@ -1,2 +1,0 @@
-/* eslint-env jest */
-module.exports = {open: jest.fn(async () => ({success: true}))};
