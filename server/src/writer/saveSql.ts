@@ -7,7 +7,7 @@ type SetName =
   | ('allocations' | 'counts' | 'activity');
 
 /** What the parameters after $1 (the stall), $2 (its seq) and $3 (its last closed day) hold. */
-const arrays: {set: SetName; field: string}[] = [];
+const arrays: {set: SetName; field: string; type: string}[] = [];
 
 /**
  * SQL for a set of rows, from the ledger's names and the types of their fields. Each
@@ -16,7 +16,7 @@ const arrays: {set: SetName; field: string}[] = [];
 function rows(set: SetName, fields: string): string {
   const columns = fields.split(',').map(each => {
     const [field, type] = each.trim().split(' ') as [string, string];
-    return `unnest($${3 + arrays.push({set, field})}::${type}[]) AS "${field}"`;
+    return `unnest($${3 + arrays.push({set, field, type})}::${type}[]) AS "${field}"`;
   });
   return `(SELECT ${columns}) sent`;
 }
@@ -142,6 +142,12 @@ const writeAll = statement(`
     ${Object.entries(writes).map(([name, write]) => `saved_${name} AS (${write})`)}
   SELECT`);
 
+/** pg quotes and escapes every element of an array, which ids, dates and numbers don't need. */
+const asArray = (type: string, values: unknown[]) =>
+  type === 'text' || type === 'jsonb'
+    ? values
+    : `{${values.map(value => value ?? 'NULL').join()}}`;
+
 export const saveRows = (
   db: Db,
   {id, seq, closedThrough}: StallState,
@@ -152,7 +158,10 @@ export const saveRows = (
     id,
     seq,
     closedThrough,
-    ...arrays.map(({set, field}) =>
-      sets[set].map(row => row[field as keyof object]),
+    ...arrays.map(({set, field, type}) =>
+      asArray(
+        type,
+        sets[set].map(row => row[field as keyof object]),
+      ),
     ),
   );

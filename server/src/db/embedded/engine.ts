@@ -8,6 +8,8 @@ const startParams = [
     'wal_sync_method=fsync',
     // The default only pretends to reserve room, and would meet a full disk after the commit.
     'file_extend_method=write_zeros',
+    // Half the default, since this memory is the server's own. The system caches the files too.
+    'shared_buffers=64MB',
     'max_wal_size=64MB',
     'min_wal_size=32MB',
     // ANALYZE holds up every request, and a smaller sample does for these queries.
