@@ -122,7 +122,8 @@ export function undo(entry, target) {
     if (link.debt === item && goesBack(link, entry)) {
       item.tab.shrink(link.credit, link.cents);
       // Nothing is undone before it was done.
-      const {at, place, day} = link.credit.at > entry.at ? link.credit : entry;
+      const {at, place} = link.credit.at > entry.at ? link.credit : entry;
+      const {day} = link.credit.day > entry.day ? link.credit : entry;
       writeCredit({...entry, at, place, day}, link.credit, -link.cents);
     }
   }

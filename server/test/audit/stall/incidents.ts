@@ -155,7 +155,7 @@ async function enterOpeningAgain(world) {
 async function sendBetween(world, [from, to], deed, id = deed.body.id) {
   const body = {...deed.body, occurredAt: undefined, nextDay: false};
   const sent = await sendNow(world, {...deed, body}, from);
-  world.now += 60_000;
+  world.now = Math.max(world.now + 60_000, +world.server.clock.now());
   if (!sent) {
     return false;
   }

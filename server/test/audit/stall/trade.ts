@@ -142,7 +142,8 @@ const trades = [
 /** Something is written down. Mostly it happened; sometimes it is a slip of the pen. */
 export function trade(world) {
   const deed = world.dice.pick(trades)(world);
-  deed.real = !world.troubled(0.06);
+  // A ticket's void would pay out real money for a receipt against it that never came.
+  deed.real = deed.body.category === 'ticket' || !world.troubled(0.06);
   world.queue(deed);
   if (deed.real) {
     world.carryOut(deed);
