@@ -26,6 +26,7 @@ export const sync = {
   sendAllAgain: 'Send all again',
   correct: 'Correct',
   waits: 'Waits for an earlier record that it needs.',
+  forbidden: 'No permission. Ask an Owner to allow it, then send it again.',
   declined: 'An Owner declined it.',
   orphaned: 'A record that it needs was discarded.',
   discardTitle: 'Discard this record?',
@@ -52,13 +53,14 @@ export const sync = {
     asks_other: '{{name}} asks to enter {{count}} records',
     unreadable: 'A request that this app cannot show',
     approve: 'Approve',
+    approveAll: 'Approve all',
     decline: 'Decline',
     declineTitle: 'Decline these records?',
     declineMessage:
       'They stay out of the books, and go back to {{name}} to be corrected or discarded.',
     approved: 'Approved',
     partlyApproved:
-      'Approved. {{count}} could not be posted and went back to {{name}}.',
+      'Approved. {{count}} could not be posted and went back to be corrected.',
     declined: 'Declined',
     none: 'Nothing waits for approval',
     noneHint: 'When staff enter a record for a closed day, it shows here.',

@@ -32,8 +32,13 @@ export class Follower {
     this.pull(waitMs, {signal, timeoutMs: waitMs + replyTimeoutMs});
 
   /** Fetches what changed while the device was away, which may be as much as a load. */
-  rejoin = (signal: AbortSignal) =>
-    this.pull(0, {signal, timeoutMs: loadTimeoutMs});
+  async rejoin(signal: AbortSignal): Promise<void> {
+    // A small call finds a dead line long before the big one would time out.
+    if (this.local.state.error) {
+      await this.backend.health({}, {signal});
+    }
+    await this.pull(0, {signal, timeoutMs: loadTimeoutMs});
+  }
 
   /** Fetches what has just changed. */
   catchUp = () =>

@@ -19,6 +19,7 @@ export class Auditor {
   readonly savedIds = new Set<string>();
   readonly discardedIds = new Set<string>();
   looks = 0;
+  private readonly seen = new WeakSet();
   private readonly tracers: Tracer[] = [];
   private readonly reservedIds = new Set<string>();
   private readonly unused: string[] = [];
@@ -62,9 +63,11 @@ export class Auditor {
   }
 
   look(phone: Phone) {
-    if (phone.phase !== 'ready') {
+    const {stalls} = phone.state;
+    if (phone.phase !== 'ready' || this.seen.has(stalls)) {
       return;
     }
+    this.seen.add(stalls);
     this.looks += 1;
     for (const {recordId, contactId, cents, author} of this.tracers) {
       const times = phone.balanceOf(contactId) / cents + 0;

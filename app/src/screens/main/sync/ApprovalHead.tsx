@@ -11,6 +11,7 @@ import {
 import {useCall, usePerson, type ApprovalPreview} from '../../../store/hooks';
 import {space} from '../../../theme';
 import {useDates, useTask} from '../../../utils';
+import {useApprove} from './useApprove';
 
 /** Who asks for what, and the Owner's two answers. */
 export function ApprovalHead({approval}: {approval: ApprovalPreview}) {
@@ -19,17 +20,7 @@ export function ApprovalHead({approval}: {approval: ApprovalPreview}) {
   const confirm = useConfirm();
   const toast = useToast();
   const name = usePerson(approval.createdBy)?.displayName ?? '';
-  const params = {id: approval.id};
-
-  const approve = useTask(async () => {
-    const {items} = await call('approve', {params});
-    const count = items.filter(({status}) => status >= 300).length;
-    toast(
-      count > 0
-        ? t('sync.approvals.partlyApproved', {count, name})
-        : t('sync.approvals.approved'),
-    );
-  });
+  const approve = useApprove([approval.id]);
 
   const decline = useTask(async () => {
     const sure = await confirm({
@@ -39,7 +30,7 @@ export function ApprovalHead({approval}: {approval: ApprovalPreview}) {
       danger: true,
     });
     if (sure) {
-      await call('decline', {params});
+      await call('decline', {params: {id: approval.id}});
       toast(t('sync.approvals.declined'));
     }
   });

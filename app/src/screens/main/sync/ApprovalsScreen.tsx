@@ -1,9 +1,18 @@
 import type {Command, StallRows} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
-import {Empty, List, ListRow, Notice, Screen} from '../../../components';
+import {
+  Button,
+  Empty,
+  ErrorNotice,
+  List,
+  ListRow,
+  Notice,
+  Screen,
+} from '../../../components';
 import {useApprovalPreviews} from '../../../store/hooks';
 import {ApprovalHead} from './ApprovalHead';
 import {SummaryRow} from './SummaryRow';
+import {useApprove} from './useApprove';
 import {useSummary} from './useSummary';
 
 function AskedRow({command, rows}: {command: Command; rows: StallRows}) {
@@ -12,8 +21,10 @@ function AskedRow({command, rows}: {command: Command; rows: StallRows}) {
 
 export default function ApprovalsScreen() {
   const {t} = useTranslation();
+  const approvals = useApprovalPreviews();
+  const approveAll = useApprove(approvals.map(({id}) => id));
   // One flat list, since a single approval may hold a whole morning's records.
-  const lines = useApprovalPreviews().flatMap(approval =>
+  const lines = approvals.flatMap(approval =>
     [null, ...approval.requests].map((request, index) => ({
       key: `${approval.id} ${index}`,
       approval,
@@ -33,7 +44,21 @@ export default function ApprovalsScreen() {
   };
 
   return (
-    <Screen title={t('sync.approvals.title')} scroll={false}>
+    <Screen
+      title={t('sync.approvals.title')}
+      scroll={false}
+      footer={
+        approvals.length > 1 && (
+          <>
+            <ErrorNotice error={approveAll.error} />
+            <Button
+              label={t('sync.approvals.approveAll')}
+              busy={approveAll.busy}
+              onPress={approveAll.run}
+            />
+          </>
+        )
+      }>
       <List
         items={lines}
         keyOf={line => line.key}

@@ -13,7 +13,8 @@ function useReason({rejection, error}: Queued) {
   const {t} = useTranslation();
   const errorText = useErrorText();
   const reasons = {
-    server: () => errorText(error),
+    server: () =>
+      error?.code === 'forbidden' ? t('sync.forbidden') : errorText(error),
     owner: () => t('sync.declined'),
     orphaned: () => t('sync.orphaned'),
   };
