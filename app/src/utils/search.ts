@@ -63,7 +63,8 @@ function spells(
   return false;
 }
 
-const plain = (text: string) =>
+/** Text without what people vary in typing it: case, width, spaces and hyphens. */
+export const plain = (text: string) =>
   text.normalize('NFKC').toLowerCase().replace(/[\s-]/g, '');
 
 /** Keeps what matches by name, phone or pinyin ("bc" and "baic" find 白菜). Names that begin so come first. */

@@ -1,1 +1,69 @@
-export const files = {};
+import {fileFaults, rowReasons} from '@steelyard/ledger';
+
+export const files = {
+  import: {
+    short: 'Import',
+    title: {contacts: 'Import contacts', products: 'Import products'},
+    lead: 'Bring your list in',
+    about: {
+      contacts:
+        'Choose an .xlsx or .csv file with a Name column. Phone, Opening balance, Kind and Note are read too. Headers may be in English or Chinese.',
+      products:
+        'Choose an .xlsx or .csv file with Name and Unit columns. Price, Opening quantity and Unit cost are read too. Headers may be in English or Chinese.',
+    },
+    safe: 'You see each row before anything is added. Importing a file twice adds nothing.',
+    kind: 'Rows that name no kind are',
+    template: 'Get the template',
+    choose: 'Choose a file',
+    chooseAnother: 'Another file',
+    confirm_one: 'Import {{count}} row',
+    confirm_other: 'Import {{count}} rows',
+    done_one: '{{count}} row was imported.',
+    done_other: '{{count}} rows were imported.',
+    nothingNew: 'This file has nothing to add.',
+    skipped_one:
+      '{{count}} bad row is left out. Mend it and import the file again: nothing is added twice.',
+    skipped_other:
+      '{{count}} bad rows are left out. Mend them and import the file again: nothing is added twice.',
+    ignored: 'These columns are left out: {{columns}}',
+    openings: {contacts: 'Opening balances', products: 'Stock value'},
+    rows: 'Rows',
+    row: 'Row {{row}}',
+    statuses: {
+      bad: 'Bad',
+      new: 'New',
+      opening: 'Opening only',
+      exists: 'Already here',
+    },
+    fault: '{{column}} “{{value}}”: {{reason}}',
+    blankFault: '{{column}}: {{reason}}',
+    at: '{{fault}} See: {{at}}',
+    tooLarge:
+      'A file may have {{rows}} rows and {{megabytes}} MB, also once unpacked. Split it, or save it as .csv.',
+    columns: {
+      name: 'Name',
+      kind: 'Kind',
+      phone: 'Phone',
+      note: 'Note',
+      balance: 'Opening balance',
+      unit: 'Unit',
+      price: 'Price',
+      qty: 'Opening quantity',
+      unitCost: 'Unit cost',
+      value: 'Stock value',
+    },
+    fileFaults,
+    rowReasons,
+  },
+  export: {
+    title: 'Export the books',
+    books: 'Spreadsheet',
+    booksHint:
+      'One .xlsx file for the days you choose, with a sheet each for contacts, tickets, purchases, cash entries and stock.',
+    saveBooks: 'Export spreadsheet',
+    journal: 'Journal for an accountant',
+    journalHint:
+      'Every record since the first day, as a plain-text journal that hledger reads.',
+    saveJournal: 'Export journal',
+  },
+};
