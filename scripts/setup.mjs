@@ -11,7 +11,7 @@ const readJson = file => JSON.parse(fs.readFileSync(file, 'utf8'));
 
 function npm(command) {
   // The npm that runs this script hands down its own flags, such as --global.
-  execSync(`npm ${command} --global=false --dry-run=false --json=false`, {
+  execSync(`npm --global=false --dry-run=false --json=false ${command}`, {
     stdio: ['ignore', process.stderr, process.stderr],
     // What is built here ships, so it never takes the stand-in printer.
     env: {...process.env, NODE_ENV: 'production', PRINTER_DRIVER: undefined},
@@ -87,7 +87,7 @@ const parts = {
     sources: ['app', 'ledger', 'printer'],
     output: 'dist/web/index.html',
     build() {
-      npm('run build:web --workspace app --silent');
+      npm('run build:web --workspace app --silent -- --logLevel error');
       copyFolder('app/build/web', 'dist/web');
     },
   },
