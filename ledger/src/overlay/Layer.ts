@@ -1,6 +1,6 @@
 import type {Stall} from '../api';
 import type {Known} from '../effects';
-import type {LocalRecord, RowOf, StallRows} from './rows';
+import {knownOf, type LocalRecord, type RowOf, type StallRows} from './rows';
 
 /** Whose device it is, and the stall with their roles. */
 export interface Onlooker {
@@ -59,11 +59,11 @@ export class Layer implements Known {
   }
 
   contactKind(contactId: string) {
-    return this.get('contacts', contactId)?.kind;
+    return knownOf(this.rows).contactKind(contactId);
   }
 
   consignorOf(truckloadId: string) {
-    return this.get('truckloads', truckloadId)?.consignorId;
+    return knownOf(this.rows).consignorOf(truckloadId);
   }
 
   private index(record: LocalRecord) {

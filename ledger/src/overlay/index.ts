@@ -1,3 +1,4 @@
 export {layOver} from './layOver';
 export type {Onlooker} from './Layer';
+export {recordEffects} from './recordEffects';
 export * from './rows';

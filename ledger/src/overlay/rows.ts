@@ -11,6 +11,7 @@ import type {
   Truckload,
 } from '../api';
 import type {LotRef} from '../books/lines';
+import type {Known} from '../effects';
 import {lotFor} from '../visibility';
 
 /** `approval` is pending too, and waits for an Owner. */
@@ -49,6 +50,14 @@ export interface RowOf {
 export type StallRows = {
   readonly [Table in keyof RowOf]: ReadonlyMap<string, RowOf[Table]>;
 };
+
+export const knownOf = ({
+  contacts,
+  truckloads,
+}: Pick<StallRows, 'contacts' | 'truckloads'>): Known => ({
+  contactKind: id => contacts.get(id)?.kind,
+  consignorOf: id => truckloads.get(id)?.consignorId,
+});
 
 /** Something saved on a device that the server's rows don't include yet. */
 export interface Unsent {
