@@ -39,7 +39,7 @@ const rules = [
   {
     name: 'the-store-runs-without-react-native',
     from: {path: '^app/src/store/'},
-    to: {path: 'node_modules/.*react-native', reachable: true},
+    to: {path: 'node_modules/.*react-native(?!-uuid)', reachable: true},
   },
   {
     name: 'every-import-of-ours-resolves',
