@@ -55,7 +55,7 @@ export async function spend(meter: Meter, quotas: Quota[]): Promise<void> {
       throw new Refusal(
         'too_many_requests',
         `Too many ${of}. Try again in ${retryAfterSeconds} s.`,
-        {retryAfterSeconds},
+        {retryAfterSeconds, windowSeconds: windowMs / 1000},
       );
     }
   }

@@ -76,6 +76,7 @@ test('a resend waits 60 seconds, and replaces the first code', async () => {
   const {email, code} = await mailedCode();
   const tooSoon = await ask(email);
   expect(outcome(tooSoon)).toBe('429 too_many_requests');
+  expect(tooSoon.body.windowSeconds).toBe(60);
   expect(Number(tooSoon.headers.get('retry-after'))).toBeGreaterThan(30);
 
   server.clock.advance(tooSoon.body.retryAfterSeconds * 1000);

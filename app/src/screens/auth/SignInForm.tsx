@@ -1,4 +1,4 @@
-import {codeRules, email} from '@steelyard/ledger';
+import {email} from '@steelyard/ledger';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
@@ -14,15 +14,10 @@ import {
   useField,
   useSubmit,
 } from '../../components';
-import {useLanguage} from '../../locales';
-import {
-  toApiError,
-  useRead,
-  useSession,
-  useSessionActions,
-} from '../../store/hooks';
+import {useRead, useSession, useSessionActions} from '../../store/hooks';
 import {hasKeyboard} from '../../utils';
 import type {SentCode} from './CodeStep';
+import {useSendCode} from './useSendCode';
 
 const CodeStep = onDemand(() => import('./CodeStep'));
 
@@ -30,26 +25,16 @@ const credentials = z.object({email, password: z.string()});
 
 export function SignInForm() {
   const {t} = useTranslation();
-  const language = useLanguage();
   const {user} = useSession();
-  const {requestCode, signIn} = useSessionActions();
+  const {signIn} = useSessionActions();
+  const mailCode = useSendCode();
   const sendsMail = useRead('health', {}).data?.mail !== false;
   const [prefersPassword, setPrefersPassword] = useState(false);
   const [sent, setSent] = useState<SentCode>();
   const byPassword = prefersPassword || !sendsMail;
 
   const sendCode = async (address: string) => {
-    let waitS: number = codeRules.resendSeconds;
-    try {
-      await requestCode({email: address, language});
-    } catch (error) {
-      // So short a wait means that a code has just been sent, and that one is still good.
-      const {code, retryAfterS} = toApiError(error);
-      if (code !== 'too_many_requests' || !retryAfterS || retryAfterS > waitS) {
-        throw error;
-      }
-      waitS = retryAfterS;
-    }
+    const waitS = await mailCode(address);
     setSent({email: address, resendAtMs: Date.now() + waitS * 1000});
   };
 

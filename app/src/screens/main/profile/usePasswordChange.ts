@@ -1,27 +1,21 @@
 import {invalid, type PasswordChange} from '@steelyard/ledger';
 import {useState} from 'react';
-import {useLanguage} from '../../../locales';
-import {
-  toApiError,
-  useCall,
-  useSessionActions,
-  useUser,
-} from '../../../store/hooks';
+import {toApiError, useCall, useUser} from '../../../store/hooks';
+import {useSendCode} from '../../auth/useSendCode';
 
 /** What shows that the account is the user's. `signIn` serves for 10 minutes after one by code. */
 type Proof = 'currentPassword' | 'signIn' | 'code';
 
 export function usePasswordChange(onSaved: () => void) {
   const {email, hasPassword} = useUser();
-  const language = useLanguage();
   const call = useCall();
-  const {requestCode} = useSessionActions();
+  const mailCode = useSendCode();
   const [proof, setProof] = useState<Proof>(
     hasPassword ? 'currentPassword' : 'signIn',
   );
   const [wrongPassword, setWrongPassword] = useState<string>();
 
-  const sendCode = () => requestCode({email, language});
+  const sendCode = () => mailCode(email);
 
   async function save(typed: PasswordChange) {
     if (proof !== 'signIn' && !typed[proof]) {
@@ -38,8 +32,8 @@ export function usePasswordChange(onSaved: () => void) {
       if (proof === 'currentPassword') {
         setWrongPassword(typed.currentPassword);
       } else {
-        setProof('code');
         await sendCode();
+        setProof('code');
       }
     }
   }
