@@ -1,4 +1,5 @@
 import {endpoints, Refusal} from '@steelyard/ledger';
+import {identify} from '../auth/identify';
 import {route, type Route} from '../http/route';
 import {readChanges} from './read';
 import {head} from './sql';
@@ -28,6 +29,8 @@ export const changeRoutes: Route[] = [
     if (call.req.socket.destroyed) {
       throw new Refusal('unavailable', 'The device has hung up.');
     }
+    // The device may have been signed out while it waited.
+    await identify(call, call.req.headers.authorization, stallId);
     return readChanges(call, stallId, caller.userId, query);
   }),
 
