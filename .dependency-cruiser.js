@@ -1,6 +1,7 @@
 const {dependencies} = require('./package.json');
 
-const ours = '^(ledger|server|app|printer|dev|e2e|bench|scripts)/';
+const ours =
+  '^(ledger|server|app|printer|dev|e2e|bench|scripts)/(?!node_modules)';
 const packages = names => `node_modules/(${names.join('|')})/`;
 const appEntry = '^app/(index|App)(\\.web)?\\.[jt]sx?$';
 
@@ -51,6 +52,7 @@ const rules = [
 module.exports = {
   forbidden: rules.map(rule => ({severity: 'error', ...rule})),
   options: {
+    tsPreCompilationDeps: true,
     doNotFollow: {path: 'node_modules'},
     exclude: {path: '^(dist|app/(android|ios|build))/'},
     enhancedResolveOptions: {
