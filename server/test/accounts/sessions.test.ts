@@ -1,6 +1,6 @@
 import {dayMs} from '@steelyard/ledger';
 import {ok, testServer} from '../support';
-import {outcome} from './support';
+import {openStall, outcome} from './support';
 
 const server = testServer();
 
@@ -47,13 +47,11 @@ test('a lost phone is found in the list and signed out, but not by someone else'
   const {email} = computer.user;
   await ok(server.client().post('/auth/codes', {email}));
   const {token} = await ok(
-    server
-      .client()
-      .post('/auth/sessions', {
-        email,
-        code: server.mail.codeFor(email),
-        deviceName: 'Redmi 13',
-      }),
+    server.client().post('/auth/sessions', {
+      email,
+      code: server.mail.codeFor(email),
+      deviceName: 'Redmi 13',
+    }),
   );
 
   const first = await ok(computer.get('/auth/sessions?limit=1'));
@@ -69,6 +67,23 @@ test('a lost phone is found in the list and signed out, but not by someone else'
   );
   expect(outcome(await computer.delete(lost))).toBe('204');
   expect(outcome(await server.client(token).get('/me'))).toBe(
+    '401 unauthenticated',
+  );
+});
+
+test('a phone that is signed out while it waits for changes gets no more of them', async () => {
+  const {owner, path} = await openStall(server);
+  const lost = await server.signIn(owner.user.email);
+  const {news} = server.services.writer;
+  const wait = news.wait.bind(news);
+  jest.spyOn(news, 'wait').mockImplementationOnce(async (...args) => {
+    const waited = wait(...args);
+    await ok(lost.delete('/auth/sessions/current'));
+    await ok(owner.patch(path, {city: 'Linyi'}));
+    return waited;
+  });
+
+  expect(outcome(await lost.get(`${path}/changes?since=1&waitMs=20000`))).toBe(
     '401 unauthenticated',
   );
 });
