@@ -1,5 +1,5 @@
 import {AxeBuilder} from '@axe-core/playwright';
-import {expect, type Locator, type Page} from '@playwright/test';
+import {expect, type Download, type Locator, type Page} from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -61,6 +61,15 @@ export class App {
 
   async press(name: Name): Promise<void> {
     await this.button(name).click();
+  }
+
+  /** Presses a button that saves a file. */
+  async download(name: Name): Promise<Download> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.press(name),
+    ]);
+    return download;
   }
 
   async back(): Promise<void> {

@@ -2,7 +2,6 @@ import {fileFaults, rowReasons} from '@steelyard/ledger';
 
 export const files = {
   import: {
-    short: 'Import',
     title: {contacts: 'Import contacts', products: 'Import products'},
     lead: 'Bring your list in',
     about: {
@@ -20,6 +19,8 @@ export const files = {
     confirm_other: 'Import {{count}} rows',
     done_one: '{{count}} row was imported.',
     done_other: '{{count}} rows were imported.',
+    toAdd: 'Rows to add',
+    added: 'Rows added',
     nothingNew: 'This file has nothing to add.',
     skipped_one:
       '{{count}} bad row is left out. Mend it and import the file again: nothing is added twice.',
@@ -61,6 +62,7 @@ export const files = {
     booksHint:
       'One .xlsx file for the days you choose, with a sheet each for contacts, tickets, purchases, cash entries and stock.',
     saveBooks: 'Export spreadsheet',
+    unsent: 'Records that still wait to be sent will not be in the file.',
     journal: 'Journal for an accountant',
     journalHint:
       'Every record since the first day, as a plain-text journal that hledger reads.',

@@ -2,7 +2,6 @@ import type {Chinese} from '../types';
 
 export const files: Chinese['files'] = {
   import: {
-    short: '导入',
     title: {contacts: '导入往来名单', products: '导入商品'},
     lead: '把现成的表格搬进来',
     about: {
@@ -18,6 +17,8 @@ export const files: Chinese['files'] = {
     chooseAnother: '换个文件',
     confirm_other: '导入 {{count}} 行',
     done_other: '已导入 {{count}} 行。',
+    toAdd: '将导入的行数',
+    added: '已导入的行数',
     nothingNew: '这个文件里没有可添加的内容。',
     skipped_other:
       '有 {{count}} 行有问题，不会导入。改好后再导入一次即可，不会重复添加。',
@@ -74,6 +75,7 @@ export const files: Chinese['files'] = {
     booksHint:
       '把所选日期的账导出为一个 .xlsx 文件，往来、销售单、进货单、收支记录、库存各一张表。',
     saveBooks: '导出表格',
+    unsent: '还有待同步的记录，不会包含在导出的文件里。',
     journal: '给会计的日记账',
     journalHint: '开账以来的全部记录，纯文本格式，可用 hledger 打开。',
     saveJournal: '导出日记账',

@@ -1,6 +1,5 @@
 import type {ContactKind} from '@steelyard/ledger';
 import type {Screens} from '../../../navigation/types';
-import {unbuilt} from '../../../navigation/unbuilt';
 
 export type FilesParams = {
   Import: {list: 'contacts' | 'products'; kind?: ContactKind};
@@ -8,6 +7,14 @@ export type FilesParams = {
 };
 
 export const filesScreens: Screens<FilesParams> = {
-  Import: {path: 'import/:list', needs: 'books.manage', load: unbuilt},
-  Export: {path: 'export', needs: 'books.manage', load: unbuilt},
+  Import: {
+    path: 'import/:list',
+    needs: 'books.manage',
+    load: () => import('./ImportScreen'),
+  },
+  Export: {
+    path: 'export',
+    needs: 'books.manage',
+    load: () => import('./ExportScreen'),
+  },
 };

@@ -1,0 +1,81 @@
+import type {Contact, Local} from '@steelyard/ledger';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SwipeListView} from 'react-native-swipe-list-view';
+import {List, ListCell, listSettings} from '../../../components';
+import {useOpenedId} from '../../../navigation';
+import {useCan} from '../../../store/hooks';
+import {space} from '../../../theme';
+import {hasKeyboard} from '../../../utils';
+import {ContactRow, SwipeAction, swipeActionPx} from './ContactRow';
+
+interface Props {
+  contacts: readonly Local<Contact>[];
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+/** A thumb wanders this far in a tap. */
+const swipeBeginsPx = 10;
+
+const idOf = ({id}: Contact) => id;
+
+/** Whoever may archive does so by a swipe, or on a computer by each row's button. */
+export function ContactRows({contacts, header, empty}: Props) {
+  const openedId = useOpenedId();
+  const mayArchive = useCan()('contacts.manage');
+  const [swipedId, setSwipedId] = useState<string>();
+  const row = (contact: Local<Contact>) => (
+    <ContactRow
+      contact={contact}
+      selected={contact.id === openedId}
+      archiveButton={mayArchive && hasKeyboard}
+    />
+  );
+  if (hasKeyboard || !mayArchive) {
+    return (
+      <List
+        items={contacts}
+        keyOf={idOf}
+        renderItem={row}
+        header={header}
+        empty={empty}
+      />
+    );
+  }
+  return (
+    <SwipeListView
+      {...listSettings}
+      tabIndex={0}
+      data={contacts}
+      keyExtractor={idOf}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={empty}
+      renderItem={({item, index}) => (
+        <ListCell index={index} count={contacts.length}>
+          {row(item)}
+        </ListCell>
+      )}
+      renderHiddenItem={({item}, rows) =>
+        item.id === swipedId ? (
+          <SwipeAction
+            contact={item}
+            onUsed={() => rows[item.id]?.closeRow()}
+          />
+        ) : (
+          <View />
+        )
+      }
+      swipeGestureBegan={setSwipedId}
+      rightOpenValue={-swipeActionPx}
+      stopRightSwipe={-swipeActionPx}
+      directionalDistanceChangeThreshold={swipeBeginsPx}
+      swipeToOpenPercent={30}
+      disableRightSwipe
+      closeOnRowBeginSwipe
+      closeOnRowPress={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({header: {marginBottom: space.md}});

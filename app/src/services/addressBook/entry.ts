@@ -1,0 +1,5 @@
+export interface AddressBookEntry {
+  id: string;
+  name: string;
+  phone: string | null;
+}

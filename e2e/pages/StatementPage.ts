@@ -1,0 +1,35 @@
+import type {Download, Locator} from '@playwright/test';
+import type {App} from './App';
+
+/** A contact's or a fund account's statement. An account of sales is shared the same way. */
+export class StatementPage {
+  /** The sheet in the preview, whose name is its text. A long one comes in several strips. */
+  readonly sheet: Locator;
+
+  constructor(private readonly app: App) {
+    this.sheet = app.dialog.getByRole('img').first();
+  }
+
+  /** A label with the figure beside it. */
+  fact(label: string): Locator {
+    return this.app.screen
+      .getByText(label, {exact: true})
+      .filter({visible: true})
+      .first()
+      .locator('..');
+  }
+
+  async showDays(quickRange: string): Promise<void> {
+    await this.app.press(/^(All days|Today|Yesterday|.* – .*)$/);
+    await this.app.press(quickRange);
+  }
+
+  /** From the preview. */
+  saveImage(): Promise<Download> {
+    return this.app.download('Save image');
+  }
+
+  saveSpreadsheet(): Promise<Download> {
+    return this.app.download('Spreadsheet');
+  }
+}
