@@ -23,9 +23,25 @@ export type CashierParams = {
 };
 
 export const cashierScreens: Screens<CashierParams> = {
-  CashEntry: {path: 'cash-entries/:id', needs: 'cash.keep', load: unbuilt},
-  ReceiptForm: {path: 'receipt-form', needs: 'cash.keep', load: unbuilt},
-  PaymentForm: {path: 'payment-form', needs: 'cash.keep', load: unbuilt},
-  TransferForm: {path: 'transfer-form', needs: 'cash.keep', load: unbuilt},
+  CashEntry: {
+    path: 'cash-entries/:id',
+    needs: 'cash.keep',
+    load: () => import('./CashEntryScreen'),
+  },
+  ReceiptForm: {
+    path: 'receipt-form',
+    needs: 'cash.keep',
+    load: () => import('./ReceiptFormScreen'),
+  },
+  PaymentForm: {
+    path: 'payment-form',
+    needs: 'cash.keep',
+    load: () => import('./PaymentFormScreen'),
+  },
+  TransferForm: {
+    path: 'transfer-form',
+    needs: 'cash.keep',
+    load: () => import('./TransferFormScreen'),
+  },
   Settlement: {path: 'settlements/:id', needs: 'cash.keep', load: unbuilt},
 };

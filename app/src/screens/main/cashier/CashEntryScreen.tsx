@@ -1,0 +1,200 @@
+import {formatCents, slipCode, type LocalRecord} from '@steelyard/ledger';
+import {useTranslation} from 'react-i18next';
+import {
+  Amount,
+  Card,
+  Fact,
+  Group,
+  ListRow,
+  Notice,
+  useToast,
+} from '../../../components';
+import {useCanOpen, useNav, type RouteProps} from '../../../navigation';
+import {
+  useAccount,
+  useContact,
+  useRecord,
+  useRecords,
+  useSave,
+  useToday,
+  useTruckload,
+} from '../../../store/hooks';
+import {useDates} from '../../../utils';
+import {RecordScreen} from '../records/RecordScreen';
+import type {VoidAnswer} from '../records/VoidDialog';
+import {SyncBadge} from '../sync';
+import {roundOffIdOf, standingCents, type Entry} from './entries';
+import {EntryAmount} from './lists/EntryRow';
+import {useShortList} from './useShortList';
+
+interface Props {
+  entry: Entry;
+  roundOff?: LocalRecord<'writeOff'>;
+}
+
+function AccountFact({label, id}: {label: string; id: string | null}) {
+  const navigation = useNav();
+  const account = useAccount(id);
+  return (
+    account && (
+      <Fact
+        label={label}
+        value={account.name}
+        onPress={
+          account.balanceCents === undefined
+            ? undefined
+            : () => navigation.navigate('AccountStatement', {id: account.id})
+        }
+      />
+    )
+  );
+}
+
+function Facts({entry, roundOff}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNav();
+  const canOpen = useCanOpen();
+  const contact = useContact(entry.contactId);
+  const truckload = useTruckload(entry.truckloadId);
+  const {kind, truckloadId, returnedCents} = entry;
+  const isTransfer = kind === 'transfer';
+  return (
+    <Card
+      title={t(`cashCategories.${entry.category}`)}
+      right={<SyncBadge sync={entry.sync} />}>
+      <EntryAmount entry={entry} size="figure" />
+      {contact && (
+        <Fact
+          label={t(`contactKinds.${contact.kind}`)}
+          value={contact.name}
+          onPress={
+            canOpen('ContactStatement')
+              ? () => navigation.navigate('ContactStatement', {id: contact.id})
+              : undefined
+          }
+        />
+      )}
+      {truckloadId && (
+        <Fact
+          label={t('terms.truckload')}
+          value={truckload?.label ?? t('common.show')}
+          onPress={() => navigation.navigate('Truckload', {id: truckloadId})}
+        />
+      )}
+      <AccountFact
+        label={t(isTransfer ? 'cashier.from' : 'cashier.account.payment')}
+        id={entry.fromAccountId}
+      />
+      <AccountFact
+        label={t(isTransfer ? 'cashier.to' : 'cashier.account.receipt')}
+        id={entry.toAccountId}
+      />
+      {roundOff && (
+        <Fact
+          label={t('cashier.roundOff')}
+          value={formatCents(roundOff.amountCents)}
+          onPress={() => navigation.navigate('WriteOff', {id: roundOff.id})}
+        />
+      )}
+      {!entry.voided && returnedCents > 0 && (
+        <Fact
+          label={t('cashier.paidBackOnVoid')}
+          value={formatCents(returnedCents)}
+        />
+      )}
+      {entry.note ? <Fact label={t('common.note')} value={entry.note} /> : null}
+    </Card>
+  );
+}
+
+function PaidTickets({entry}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNav();
+  const dates = useDates();
+  const {shown, more} = useShortList(entry.allocations, 10);
+  return (
+    <Group title={t('cashier.paysTickets')}>
+      {shown.map(({ticketId, number, day, cents}, index) => (
+        <ListRow
+          key={index}
+          chevron
+          title={t(number ? 'sales.numbered' : 'sales.slip', {
+            number,
+            slipCode: slipCode(ticketId),
+          })}
+          subtitle={dates.day(day)}
+          right={<Amount cents={cents} />}
+          onPress={() => navigation.push('Ticket', {id: ticketId})}
+        />
+      ))}
+      {more}
+    </Group>
+  );
+}
+
+function VoidOutcome({entry, roundOff}: Props) {
+  const {t} = useTranslation();
+  const from = useAccount(entry.fromAccountId)?.name;
+  const to = useAccount(entry.toAccountId)?.name;
+  const amount = formatCents(standingCents([entry]));
+  const sentences = [
+    t(`cashier.voiding.${entry.kind}`, {amount, from, to}),
+    entry.allocations.length > 0 && t('cashier.voiding.tickets'),
+    roundOff &&
+      t('cashier.voiding.roundOff', {
+        amount: formatCents(roundOff.amountCents),
+      }),
+  ];
+  return <Notice message={sentences.filter(Boolean).join('\n')} />;
+}
+
+/** The round-off that was saved with an entry, while it stands. */
+function useRoundOff(entry: Entry | undefined) {
+  const today = useToday();
+  const day = entry?.day ?? today;
+  const {items} = useRecords('writeOff', {
+    from: day,
+    to: day,
+    contactId: entry?.contactId ?? undefined,
+  });
+  const soughtId = entry && roundOffIdOf(entry.id);
+  return items.find(
+    ({id, voided, sync}) => id === soughtId && !voided && sync !== 'refused',
+  );
+}
+
+export default function CashEntryScreen({route}: RouteProps<'CashEntry'>) {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {saveTogether} = useSave();
+  const loaded = useRecord('cashEntry', route.params.id);
+  const {record} = loaded;
+  const roundOff = useRoundOff(record);
+
+  const voidBoth =
+    record &&
+    roundOff &&
+    (async (request: VoidAnswer) => {
+      await saveTogether([
+        {voids: roundOff, request: {...request, id: roundOffIdOf(request.id)}},
+        {voids: record, request},
+      ]);
+      toast(t('records.voided'));
+    });
+  return (
+    <RecordScreen
+      title={t(record ? `cashKinds.${record.kind}` : 'recordKinds.cashEntry')}
+      loaded={loaded}
+      explainVoid={() =>
+        record && <VoidOutcome entry={record} roundOff={roundOff} />
+      }
+      onVoid={voidBoth}>
+      {entry => (
+        <>
+          <Facts entry={entry} roundOff={roundOff} />
+          <PaidTickets entry={entry} />
+        </>
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,155 @@
+import type {CashCategory, CashKind, Contact} from '@steelyard/ledger';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  Amount,
+  Chip,
+  Chips,
+  Empty,
+  Fact,
+  FilterBar,
+  List,
+  Notice,
+  Picker,
+  RangeFilter,
+} from '../../../../components';
+import {useOpenedId} from '../../../../navigation';
+import {useContacts, useRecords, useToday} from '../../../../store/hooks';
+import type {DayRange} from '../../../../utils';
+import {categoriesOf, standingCents} from '../entries';
+import {EntryRow} from './EntryRow';
+
+const icons = {
+  receipt: 'cash-plus',
+  payment: 'cash-minus',
+  transfer: 'bank-transfer',
+} as const;
+
+interface ContactFilterProps {
+  value: Contact | null;
+  onChange: (contact: Contact | null) => void;
+}
+
+function ContactFilter({value, onChange}: ContactFilterProps) {
+  const {t} = useTranslation();
+  const contacts = useContacts();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        icon="account-search-outline"
+        label={value?.name ?? t('cashier.anyone')}
+        selected={Boolean(value)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Picker
+          title={t('cashier.lookUp')}
+          items={contacts}
+          noneLabel={t('cashier.anyone')}
+          describe={({kind}) => ({value: t(`contactKinds.${kind}`)})}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Entries of one kind, to look up by day, contact and category. `children` stand above them. */
+export function EntryList({
+  kind,
+  children,
+}: {
+  kind: CashKind;
+  children: ReactNode;
+}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const openedId = useOpenedId();
+  const isTransfer = kind === 'transfer';
+  // Until other days are chosen, the list turns over with the trading day.
+  const [days, setDays] = useState<DayRange | undefined>(
+    isTransfer ? {} : undefined,
+  );
+  const [contact, setContact] = useState<Contact | null>(null);
+  const [category, setCategory] = useState<CashCategory>();
+  const range = days ?? {from: today, to: today};
+  const entries = useRecords('cashEntry', {
+    kind,
+    category,
+    contactId: contact?.id,
+    from: range.from,
+    // What is entered for the next day after the close is listed with today's.
+    to: range.to === today ? undefined : range.to,
+  });
+  const {items, hasMore, partial, loadingMore, error} = entries;
+  const isWhole =
+    items.length > 0 && !(hasMore || partial || loadingMore || error);
+
+  const lookUp = (picked: Contact | null) => {
+    setContact(picked);
+    setDays(picked ? (days ?? {}) : days);
+  };
+  const filters = (
+    <FilterBar>
+      <RangeFilter
+        allowAll
+        value={range}
+        onChange={picked => setDays(picked.from === today ? undefined : picked)}
+      />
+      {!isTransfer && (
+        <>
+          <ContactFilter value={contact} onChange={lookUp} />
+          <Chips<CashCategory | undefined>
+            label={t('cashier.category')}
+            options={[
+              {value: undefined, label: t('common.all')},
+              ...categoriesOf(kind).map(value => ({
+                value,
+                label: t(`cashier.short.${value}`),
+              })),
+            ]}
+            value={category}
+            onChange={setCategory}
+          />
+        </>
+      )}
+    </FilterBar>
+  );
+  return (
+    <List
+      items={items}
+      paging={entries}
+      keyOf={({id}) => id}
+      renderItem={entry => (
+        <EntryRow entry={entry} selected={entry.id === openedId} />
+      )}
+      header={
+        <>
+          {children}
+          <View>
+            <Fact
+              strong
+              label={t(`cashier.history.${kind}`)}
+              value={
+                isWhole &&
+                !isTransfer && <Amount cents={standingCents(items)} />
+              }
+            />
+            {filters}
+          </View>
+          {partial && <Notice message={t('cashier.partial')} />}
+        </>
+      }
+      empty={
+        <Empty
+          icon={icons[kind]}
+          title={t(`cashier.none.${kind}`)}
+          message={t('cashier.noneHint')}
+        />
+      }
+    />
+  );
+}
