@@ -1,3 +1,55 @@
 import type {Chinese} from '../types';
 
-export const purchasing: Chinese['purchasing'] = {};
+export const purchasing: Chinese['purchasing'] = {
+  new: '新建进货',
+  correct: '更正进货单',
+  lookup: '进货查询',
+  type: '类型',
+  types: {own: '自营进货', consignment: '代卖入库'},
+  none: '还没有进货记录',
+  noneHint: '点圆形按钮，登记自己买的货或替货主代卖的货。',
+  noMatch: '没有符合条件的进货单',
+  source: '供应商或货主',
+  allSources: '全部供货方',
+
+  label: '车次名称',
+  labelExample: '例如车牌号',
+  ownLabelHint: '选填。填了以后，运费等费用可以记到这一车上。',
+  newTruckload: '新车次',
+  line: '第 {{number}} 项',
+  addLine: '再加一项',
+  removeLine: '删除第 {{number}} 项',
+  unitCost: '进价',
+  guidePrice: '参考价',
+  net: '净重',
+  paySupplier: '付款给供应商',
+
+  void: {
+    own: '这批货将退出库存，欠{{name}}的货款减少 {{amount}}。已付的款保留，算作预付。',
+    consignment: '这批货将退出库存。这一车的销售、费用和付款保留不变。',
+    writeOffs: '这之后有过核销。如果是这张进货单的，请一并作废。',
+    alsoWriteOff: '同时作废 {{amount}} 的核销',
+    writeOffsUnknown: '暂时查不到前几天的核销，请稍后核对对账单。',
+  },
+
+  truckloads: {
+    title: '车次',
+    current: '近期',
+    search: '搜索车次',
+    searchHint: '车次名称或货主',
+    allConsignors: '全部货主',
+    none: '没有车次',
+    noneHint: '进货时填写车次名称，就会建立车次。',
+    arrived: '到货：{{day}}',
+    noGoods: '这一车没有货物。',
+    offline: '本机只知道剩余数量，其他数字要连上服务器后才能显示。',
+    ownGoods: '这些货已并入自营库存。',
+    money: '款项',
+    paid: '已付',
+    purchases: '进货单',
+    pay: '付款给货主',
+    addExpense: '记一笔费用',
+    count: '盘点这一车',
+    writeOff: '核销余款',
+  },
+};

@@ -3,8 +3,17 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Fact, Loaded, Notice, Row} from '../../../components';
 import {Screen, type ScreenProps} from '../../../components/Screen';
-import {useLookup, useRecord, useStall, useUser} from '../../../store/hooks';
+import {useCanOpen, useNav} from '../../../navigation';
+import {
+  useLookup,
+  useQueued,
+  useRecord,
+  useStall,
+  useUser,
+} from '../../../store/hooks';
 import {useDates} from '../../../utils';
+import {SyncBadge} from '../sync';
+import {correctRoute} from '../sync/correctRoute';
 import {VoidDialog, type VoidOptions} from './VoidDialog';
 
 /** Whether to offer Void, or anything that voids, on this record. */
@@ -15,6 +24,24 @@ export function useMayVoid(record: LocalRecord | undefined): boolean {
     !record.voided &&
     record.sync !== 'refused' &&
     mayVoid(viewer, record),
+  );
+}
+
+function Refused({id}: {id: string}) {
+  const {t} = useTranslation();
+  const navigation = useNav();
+  const canOpen = useCanOpen();
+  const entry = useQueued().find(each => each.id === id);
+  const form = entry && correctRoute(entry.command);
+  return (
+    <Notice tone="error" message={t('records.notInBooks')}>
+      {form && canOpen(form) && (
+        <Button
+          label={t('sync.correct')}
+          onPress={() => navigation.navigate(form, {correctId: id})}
+        />
+      )}
+    </Notice>
   );
 }
 
@@ -32,6 +59,12 @@ function RecordBody({
   const {voided} = record;
   return (
     <>
+      {record.sync && (
+        <Row>
+          <SyncBadge sync={record.sync} />
+        </Row>
+      )}
+      {record.sync === 'refused' && <Refused id={record.id} />}
       {voided && (
         <Notice
           tone="warning"

@@ -1,4 +1,4 @@
-import {voidRequest, type LocalRecord} from '@steelyard/ledger';
+import {derivedId, voidRequest, type LocalRecord} from '@steelyard/ledger';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +11,7 @@ import {
   useToast,
 } from '../../../components';
 import {useSave} from '../../../store/hooks';
+import {ClosedDayNotice} from '../sync';
 import {useCountedSince} from './useCountedSince';
 
 const schema = voidRequest
@@ -27,7 +28,9 @@ export interface VoidAnswer {
 export interface VoidOptions {
   /** Says what the void will do. */
   explainVoid?: (isSlip: boolean) => ReactNode;
-  /** In place of saving the void alone. */
+  /** Other records that go with it, for the same reason. */
+  alsoVoid?: readonly LocalRecord[];
+  /** In place of saving the void. */
   onVoid?: (answer: VoidAnswer) => unknown;
 }
 
@@ -40,13 +43,14 @@ interface Props extends VoidOptions {
 export function VoidDialog({
   record,
   explainVoid,
+  alsoVoid = [],
   onVoid,
   saveLabel,
   onClose,
 }: Props) {
   const {t} = useTranslation();
   const toast = useToast();
-  const {voidRecord} = useSave();
+  const {saveTogether} = useSave();
   const counted = useCountedSince(record);
   // Once there is a count in between, a guess would put it wrong, so nothing is chosen.
   const form = useEntryForm(schema, {
@@ -55,8 +59,14 @@ export function VoidDialog({
   });
   const how = useWatch({control: form.control, name: 'how'});
 
-  const voidAlone = async (answer: VoidAnswer) => {
-    await voidRecord(record, answer);
+  const saveVoid = async (answer: VoidAnswer) => {
+    await saveTogether([
+      {voids: record, request: answer},
+      ...alsoVoid.map((other, index) => ({
+        voids: other,
+        request: {id: derivedId(answer.id, index), reason: answer.reason},
+      })),
+    ]);
     toast(t('records.voided'));
   };
   return (
@@ -67,7 +77,7 @@ export function VoidDialog({
       saveLabel={saveLabel ?? t('common.void')}
       onClose={onClose}
       onSave={({id, reason}) =>
-        (onVoid ?? voidAlone)({
+        (onVoid ?? saveVoid)({
           id,
           reason,
           ...(how === 'slip' && {occurredAt: record.occurredAt}),
@@ -92,6 +102,7 @@ export function VoidDialog({
         />
       )}
       {explainVoid?.(how === 'slip')}
+      {how !== 'slip' && <ClosedDayNotice />}
     </FormDialog>
   );
 }

@@ -1,21 +1,39 @@
 import type {Correcting, Screens} from '../../../../navigation/types';
 import {unbuilt} from '../../../../navigation/unbuilt';
 
+export type ProductFormParams = {id?: string; name?: string} & Correcting;
+
+/** Narrows a page to one product, one truckload or both. */
+export type LotFilter = {productId?: string; truckloadId?: string};
+
 export type StockParams = {
+  Products: undefined;
+  ProductForm: ProductFormParams | undefined;
+  StockLog: LotFilter | undefined;
   Stocktake: {id: string};
-  StocktakeForm:
-    ({productId?: string; truckloadId?: string} & Correcting) | undefined;
+  StocktakeForm: (LotFilter & Correcting) | undefined;
+  Stocktakes: undefined;
   StockTransfer: {id: string};
-  ProductForm: ({id?: string; name?: string} & Correcting) | undefined;
+  StockTransferForm: undefined;
 };
 
+const needs = 'stock.keep';
+
 export const stockScreens: Screens<StockParams> = {
-  Stocktake: {path: 'stocktakes/:id', needs: 'stock.keep', load: unbuilt},
-  StocktakeForm: {path: 'stocktake-form', needs: 'stock.keep', load: unbuilt},
-  StockTransfer: {
-    path: 'stock-transfers/:id',
-    needs: 'stock.keep',
-    load: unbuilt,
+  Products: {
+    path: 'products',
+    needs: 'products.write',
+    load: () => import('./ProductsScreen'),
   },
-  ProductForm: {path: 'product-form', needs: 'products.write', load: unbuilt},
+  ProductForm: {
+    path: 'product-form',
+    needs: 'products.write',
+    load: () => import('./ProductFormScreen'),
+  },
+  StockLog: {path: 'stock-log', needs, load: unbuilt},
+  Stocktake: {path: 'stocktakes/:id', needs, load: unbuilt},
+  StocktakeForm: {path: 'stocktake-form', needs, load: unbuilt},
+  Stocktakes: {path: 'stocktakes', needs, load: unbuilt},
+  StockTransfer: {path: 'stock-transfers/:id', needs, load: unbuilt},
+  StockTransferForm: {path: 'stock-transfer-form', needs, load: unbuilt},
 };

@@ -1,0 +1,98 @@
+import type {Product} from '@steelyard/ledger';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Failed,
+  FormScreen,
+  Notice,
+  Screen,
+  useToast,
+} from '../../../../components';
+import {useNav, type RouteProps} from '../../../../navigation';
+import {
+  ApiError,
+  useCall,
+  useProduct,
+  useRefused,
+  useSave,
+} from '../../../../store/hooks';
+import {useTask} from '../../../../utils';
+import {useOpeningOffer} from '../../records/useOpeningOffer';
+import {SyncMark} from '../../sync';
+import {ProductFields, useProductForm} from './ProductFields';
+import type {ProductFormParams} from './screens';
+
+function Archiving({product: {id, name, archived}}: {product: Product}) {
+  const {t} = useTranslation();
+  const navigation = useNav();
+  const call = useCall();
+  const toast = useToast();
+  const {run, busy, error} = useTask(async () => {
+    await call('updateProduct', {params: {id}, body: {archived: !archived}});
+    toast(
+      t(archived ? 'contacts.wasRestored' : 'contacts.wasArchived', {name}),
+    );
+    navigation.goBack();
+  });
+  return (
+    <>
+      <Button
+        kind="outline"
+        icon={archived ? 'archive-arrow-up-outline' : 'archive-outline'}
+        label={t(archived ? 'common.restore' : 'common.archive')}
+        busy={busy}
+        onPress={run}
+      />
+      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+function ProductForm({id, name = '', correctId}: ProductFormParams) {
+  const {t} = useTranslation();
+  const call = useCall();
+  const {save} = useSave();
+  const product = useProduct(id ?? correctId);
+  const refused = useRefused('product', product?.id);
+  const existing = refused ? undefined : product;
+  const form = useProductForm(product ?? {name});
+  const opening = useOpeningOffer('productId', existing?.id);
+  return (
+    <FormScreen
+      title={t(product ? 'stock.products.edit' : 'stock.products.add')}
+      form={form}
+      onSave={async request => {
+        await (existing
+          ? call('updateProduct', {params: {id: existing.id}, body: request})
+          : save('product', request));
+        opening.leave(request.id);
+      }}>
+      <ErrorNotice error={refused?.error} />
+      {existing?.archived && (
+        <Notice message={t('stock.products.archivedHint')} />
+      )}
+      <SyncMark sync={product?.sync}>
+        <Card>
+          <ProductFields form={form} />
+        </Card>
+      </SyncMark>
+      {opening.row}
+      {existing && <Archiving product={existing} />}
+    </FormScreen>
+  );
+}
+
+export default function ProductFormScreen({
+  route: {params = {}},
+}: RouteProps<'ProductForm'>) {
+  const {t} = useTranslation();
+  return !useProduct(params.id) && params.id ? (
+    <Screen title={t('terms.product')}>
+      <Failed error={new ApiError('not_found')} />
+    </Screen>
+  ) : (
+    <ProductForm {...params} />
+  );
+}
