@@ -4,7 +4,7 @@ export const sales = {
   numbered: 'Ticket {{number}}',
   slip: 'Slip {{slipCode}}',
   search: 'Search tickets',
-  searchHint: 'Customer, number or slip code',
+  searchHint: 'Name, number or slip',
   state: 'State',
   soldIn: 'Sales: {{range}}',
   ticketCount_one: '{{count}} ticket',
@@ -17,7 +17,7 @@ export const sales = {
 
   recent: 'Recent customers',
   toWalkIn: 'Change to walk-in',
-  addCustomer: 'Add a customer',
+  findCustomer: 'Find a customer…',
   owes: 'Owes {{amount}}',
   owesNothing: 'Owes nothing',
   inCredit: '{{amount}} in credit',

@@ -18,7 +18,7 @@ export const sales: Chinese['sales'] = {
 
   recent: '最近客户',
   toWalkIn: '改为散客',
-  addCustomer: '添加客户',
+  findCustomer: '找客户…',
   owes: '欠 {{amount}}',
   owesNothing: '无欠款',
   inCredit: '预存 {{amount}}',

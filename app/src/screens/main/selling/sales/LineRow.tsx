@@ -28,7 +28,7 @@ export function LineRow({qty, weighing, children, ...line}: Props) {
         <Text bold numberOfLines={2}>
           {product?.name ?? t('terms.product')}{' '}
           <Text size="caption" tone="muted" style={styles.source}>
-            {useSource(line.truckloadId)}
+            {useSource(line.truckloadId).join(' · ')}
           </Text>
         </Text>
         <Text size="small">

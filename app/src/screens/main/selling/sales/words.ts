@@ -27,14 +27,14 @@ export function useBuyerName(customerId: string | null): string {
 }
 
 /** Whose goods a lot is, and from which truckload. */
-export function useSource(truckloadId: string | null): string {
+export function useSource(truckloadId: string | null): string[] {
   const {t} = useTranslation();
   const truckload = useTruckload(truckloadId);
   const consignor = useContact(truckload?.consignorId);
   if (!truckloadId) {
-    return t('terms.ownGoods');
+    return [t('terms.ownGoods')];
   }
   return truckload && consignor
-    ? `${consignor.name} · ${truckload.label}`
-    : t('terms.consignment');
+    ? [consignor.name, truckload.label]
+    : [t('terms.consignment')];
 }

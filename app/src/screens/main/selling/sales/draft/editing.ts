@@ -11,6 +11,12 @@ import {
   type TicketDraft,
 } from './draft';
 
+export interface JustSaved {
+  id: string;
+  /** After a rewrite, the money that is now to change hands. */
+  difference?: string;
+}
+
 export interface Editing {
   draft: TicketDraft;
   /** Where digits go. Null while the keypad is put away. */
@@ -19,11 +25,11 @@ export interface Editing {
   selected: boolean;
   fault: DraftFault | null;
   /** The ticket that was saved a moment ago, until the next one is begun. */
-  savedId: string | null;
+  saved: JustSaved | null;
 }
 
 export type Edit =
-  | {type: 'begin'; draft: TicketDraft; savedId?: string}
+  | {type: 'begin'; draft: TicketDraft; saved?: JustSaved}
   | {type: 'set'; values: Partial<TicketDraft>}
   | {type: 'customer'; customerId: string | null; prices: string[]}
   | {type: 'addLine'; line: DraftLine}
@@ -41,7 +47,7 @@ export const editingOf = (draft: TicketDraft): Editing => ({
   place: null,
   selected: true,
   fault: null,
-  savedId: null,
+  saved: null,
 });
 
 function partsOf(draft: TicketDraft): Record<string, string> {
@@ -182,7 +188,7 @@ export function edited(state: Editing, edit: Edit): Editing {
   const {draft, place} = state;
   switch (edit.type) {
     case 'begin':
-      return {...editingOf(edit.draft), savedId: edit.savedId ?? null};
+      return {...editingOf(edit.draft), saved: edit.saved ?? null};
     case 'set':
       return editingOf(tidied({...draft, ...edit.values}));
     case 'customer': {

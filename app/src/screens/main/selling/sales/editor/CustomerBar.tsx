@@ -2,21 +2,19 @@ import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
-  Chip,
-  FilterBar,
   Icon,
   IconButton,
   Picker,
   Text,
   Touchable,
 } from '../../../../../components';
-import {useContact, useContacts, useCurrent} from '../../../../../store/hooks';
+import {useContact, useContacts} from '../../../../../store/hooks';
 import {space, themedStyles} from '../../../../../theme';
-import {recentFirst} from '../../../../../utils';
+import {ContactDialog} from '../../../contacts/ContactDialog';
+import {useCanAddContact} from '../../../contacts/rights';
 import {useShortcuts} from '../useShortcuts';
 import {debtText, useBuyerName} from '../words';
-
-const mostRecent = 8;
+import {RecentCustomers} from './RecentCustomers';
 
 interface Picking {
   onPick: (customerId: string | null) => void;
@@ -31,27 +29,13 @@ function Debt({balanceCents = 0}: {balanceCents?: number}) {
   );
 }
 
-/** Read once, so that another clerk's sale moves no name under a thumb. */
-function RecentCustomers({onPick}: Picking) {
-  const read = useCurrent();
-  const [recent] = useState(() =>
-    recentFirst(
-      [...read('contacts').values()].filter(
-        ({kind, archived}) => kind === 'customer' && !archived,
-      ),
-    ).slice(0, mostRecent),
-  );
-  return (
-    <FilterBar>
-      {recent.map(({id, name}) => (
-        <Chip key={id} label={name} onPress={() => onPick(id)} />
-      ))}
-    </FilterBar>
-  );
-}
-
-function CustomerPicker({onPick, onClose}: Picking & {onClose: () => void}) {
+function CustomerPicker({
+  onPick,
+  onAdd,
+  onClose,
+}: Picking & {onAdd: (name: string) => void; onClose: () => void}) {
   const {t} = useTranslation();
+  const mayAdd = useCanAddContact()('customer');
   const all = useContacts('customer');
   return (
     <Picker
@@ -61,6 +45,12 @@ function CustomerPicker({onPick, onClose}: Picking & {onClose: () => void}) {
       describe={({balanceCents}) => ({
         right: balanceCents ? <Debt balanceCents={balanceCents} /> : null,
       })}
+      add={
+        mayAdd && {
+          label: t('contacts.add.customer'),
+          onPress: onAdd,
+        }
+      }
       onPick={customer => onPick(customer?.id ?? null)}
       onClose={onClose}
     />
@@ -68,44 +58,72 @@ function CustomerPicker({onPick, onClose}: Picking & {onClose: () => void}) {
 }
 
 interface Props extends Picking {
+  draftId: string;
+  ticketEmpty: boolean;
   customerId: string | null;
 }
 
-function Bar({customerId, onPick}: Props) {
+function Bar({draftId, ticketEmpty, customerId, onPick}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const customer = useContact(customerId);
   const name = useBuyerName(customerId);
   const [picking, setPicking] = useState(false);
+  const [newName, setNewName] = useState<string>();
   useShortcuts({F2: () => setPicking(true)});
+  const recent = (
+    <RecentCustomers
+      key={draftId}
+      spread={ticketEmpty}
+      {...{customerId, onPick}}
+    />
+  );
+  const inBar = !ticketEmpty && !customerId;
   return (
-    <View style={styles.bar}>
-      <Touchable
-        aria-label={`${t('contactKinds.customer')}: ${name}`}
-        onPress={() => setPicking(true)}
-        style={[styles.chosen, customerId !== null && styles.fill]}>
-        <Icon name="account-search-outline" color="accent" />
-        <Text bold tone="accent" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-      </Touchable>
-      {customerId ? (
-        <>
-          <Debt balanceCents={customer?.balanceCents} />
-          <IconButton
-            icon="close"
-            color="muted"
-            label={t('sales.toWalkIn')}
-            onPress={() => onPick(null)}
-          />
-        </>
-      ) : (
-        <View role="group" aria-label={t('sales.recent')} style={styles.fill}>
-          <RecentCustomers onPick={onPick} />
-        </View>
-      )}
+    <View style={styles.frame}>
+      <View style={styles.bar}>
+        <Touchable
+          aria-label={`${t('contactKinds.customer')}: ${name}`}
+          onPress={() => setPicking(true)}
+          style={[styles.chosen, !inBar && styles.fill]}>
+          <Icon name="account-search-outline" color="accent" />
+          <Text bold tone="accent" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          {ticketEmpty && !customerId && (
+            <Text size="small" tone="accent">
+              {t('sales.findCustomer')}
+            </Text>
+          )}
+        </Touchable>
+        {customerId && (
+          <>
+            <Debt balanceCents={customer?.balanceCents} />
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('sales.toWalkIn')}
+              onPress={() => onPick(null)}
+            />
+          </>
+        )}
+        {inBar && recent}
+      </View>
+      {ticketEmpty && recent}
       {picking && (
-        <CustomerPicker onPick={onPick} onClose={() => setPicking(false)} />
+        <CustomerPicker
+          onPick={onPick}
+          onAdd={setNewName}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {newName !== undefined && (
+        <ContactDialog
+          kind="customer"
+          name={newName}
+          onAdded={onPick}
+          onClose={() => setNewName(undefined)}
+        />
       )}
     </View>
   );
@@ -118,6 +136,8 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 2,
+  },
+  frame: {
     backgroundColor: colors.card,
     borderBottomWidth: 1,
     borderColor: colors.border,
@@ -129,6 +149,6 @@ const useStyles = themedStyles(colors => ({
     gap: space.xs,
     paddingHorizontal: space.md,
   },
-  name: {flexShrink: 1},
+  name: {flexGrow: 1, flexShrink: 1},
   fill: {flex: 1},
 }));

@@ -21,7 +21,6 @@ import type {PadProps} from './Figure';
 import {Goods} from './Goods';
 import {Lines} from './Lines';
 import {Pad} from './Pad';
-import {RewriteNotice} from './RewriteNotice';
 import {SaveBar} from './SaveBar';
 import {Saved} from './Saved';
 import {Till} from './Till';
@@ -49,9 +48,13 @@ function TicketEditor(keeping: Keeping) {
   const {t} = useTranslation();
   const dates = useDates();
   const [editing, edit] = useReducer(edited, keeping.first, editingOf);
-  const {draft, place, fault, savedId} = editing;
+  const {draft, place, fault, saved} = editing;
   const {pickLot, pickCustomer, beginSearch} = useChoices(editing, edit);
-  const {correcting, ...finishing} = useFinishing(draft, edit, keeping);
+  const {correcting, difference, beforeSave, ...finishing} = useFinishing(
+    draft,
+    edit,
+    keeping,
+  );
   const [dating, setDating] = useState(false);
   const pad = {editing, edit};
   const empty = draft.lines.length === 0;
@@ -72,12 +75,14 @@ function TicketEditor(keeping: Keeping) {
     t('sales.newTicket');
   const when = draft.occurredAt && dates.moment(draft.occurredAt);
 
-  const footer = savedId ? (
-    <Saved id={savedId} onNext={done} />
+  const footer = saved ? (
+    <Saved {...saved} onNext={done} />
   ) : (
     <>
       {!place && <ClosedDayNotice />}
-      {draft.rewrite && <RewriteNotice draft={draft} rewrite={draft.rewrite} />}
+      {beforeSave && (
+        <Notice tone={difference ? 'warning' : 'accent'} message={beforeSave} />
+      )}
       <ErrorNotice error={finishing.error} />
       {fault && !fault.place && (
         <Notice
@@ -111,7 +116,12 @@ function TicketEditor(keeping: Keeping) {
       ]}>
       <Till
         customer={
-          <CustomerBar customerId={draft.customerId} onPick={pickCustomer} />
+          <CustomerBar
+            draftId={draft.id}
+            ticketEmpty={empty}
+            customerId={draft.customerId}
+            onPick={pickCustomer}
+          />
         }
         goods={
           <Goods

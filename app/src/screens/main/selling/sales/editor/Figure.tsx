@@ -25,7 +25,7 @@ export interface PadProps {
 interface Props extends PadProps {
   label: string;
   place: Place;
-  /** One of three or more in a row. */
+  /** Four to a row, in place of two. */
   small?: boolean;
 }
 
@@ -74,6 +74,7 @@ export function Figure(props: Props) {
   const text = typedAt(editing.draft, place);
   const box = [
     styles.box,
+    small && styles.small,
     active && styles.active,
     isAt(place, editing.fault?.place) && styles.atFault,
   ];
@@ -89,7 +90,7 @@ export function Figure(props: Props) {
   );
   if (hasKeyboard) {
     return (
-      <View style={box}>
+      <View style={[box, small && styles.quarter]}>
         {caption}
         <TypedFigure {...props} />
       </View>
@@ -117,13 +118,15 @@ export function Figure(props: Props) {
 const useStyles = themedStyles(colors => ({
   box: {
     flexGrow: 1,
-    flexBasis: '22%',
+    flexBasis: '45%',
     paddingHorizontal: space.sm,
     paddingTop: 2,
     borderWidth: 1,
     borderRadius: radius.control,
     borderColor: colors.outline,
   },
+  small: {flexBasis: 'auto', minWidth: '22%'},
+  quarter: {flexBasis: '22%'},
   active: {
     borderColor: colors.primary,
     boxShadow: `inset 0 0 0 1px ${colors.primary}`,

@@ -1,6 +1,6 @@
 import {memo, type Dispatch, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon, Text, Touchable} from '../../../../../components';
 import {radius, space, themedStyles} from '../../../../../theme';
 import type {Edit} from '../draft/editing';
@@ -9,7 +9,7 @@ const digitRows = ['123', '456', '789', '0.'];
 
 interface KeyProps {
   label?: string;
-  look?: ViewStyle | false;
+  look?: StyleProp<ViewStyle>;
   onPress: () => void;
   onLongPress?: () => void;
   children: ReactNode;
@@ -22,6 +22,12 @@ function Key({label, look, ...rest}: KeyProps) {
     <Touchable aria-label={label} tabIndex={-1} style={[key, look]} {...rest} />
   );
 }
+
+const Word = ({children}: {children: string}) => (
+  <Text bold tone="accent" align="center" maxFontSizeMultiplier={1.2}>
+    {children}
+  </Text>
+);
 
 interface Props {
   /** The figure that the Next key leads to, if there is one. */
@@ -61,14 +67,19 @@ export const Keypad = memo(({nextLabel, tall, edit}: Props) => {
           onLongPress={() => edit({type: 'text', text: ''})}>
           <Icon name="backspace-outline" color="text" />
         </Key>
+        {nextLabel && (
+          <Key
+            label={t('sales.nextFigure', {figure: nextLabel})}
+            look={[styles.action, styles.double]}
+            onPress={() => edit({type: 'next'})}>
+            <Icon name="arrow-right" color="accent" />
+            <Word>{nextLabel}</Word>
+          </Key>
+        )}
         <Key
-          label={nextLabel && t('sales.nextFigure', {figure: nextLabel})}
-          look={styles.next}
-          onPress={() => edit({type: 'next'})}>
-          <Icon name={nextLabel ? 'arrow-right' : 'check'} color="accent" />
-          <Text bold tone="accent" align="center" maxFontSizeMultiplier={1.2}>
-            {nextLabel ?? t('common.done')}
-          </Text>
+          look={[styles.action, !nextLabel && styles.triple]}
+          onPress={() => edit({type: 'done'})}>
+          <Word>{t('common.done')}</Word>
         </Key>
       </View>
     </View>
@@ -90,9 +101,6 @@ const useStyles = themedStyles(colors => ({
     userSelect: 'none',
   },
   double: {flexGrow: 2, flexBasis: space.xs},
-  next: {
-    flexGrow: 3,
-    flexBasis: 2 * space.xs,
-    backgroundColor: colors.selected,
-  },
+  triple: {flexGrow: 3, flexBasis: 2 * space.xs},
+  action: {backgroundColor: colors.selected},
 }));

@@ -38,7 +38,7 @@ export function LineFields({index, ...pad}: PadProps & {index: number}) {
           <Text bold numberOfLines={1}>
             {name}{' '}
             <Text size="caption" tone="muted">
-              {useSource(line.truckloadId)}
+              {useSource(line.truckloadId).join(' · ')}
             </Text>
           </Text>
           <Shortage

@@ -5,6 +5,8 @@ import {radius, space, themedStyles} from '../../../../../theme';
 import type {Tile} from '../draft/tiles';
 import {useSource} from '../words';
 
+const mostCharsSetLarge = 5;
+
 interface Props extends Tile {
   width: number;
   height: number;
@@ -14,8 +16,9 @@ interface Props extends Tile {
   onPick: (lot: LotRef) => void;
 }
 
-export const LotTile = memo(({width, height, onPick, ...tile}: Props) => {
+export const LotTile = memo(({name, width, height, onPick, ...tile}: Props) => {
   const styles = useStyles();
+  const source = useSource(tile.truckloadId);
   return (
     <Touchable
       tabIndex={-1}
@@ -26,15 +29,24 @@ export const LotTile = memo(({width, height, onPick, ...tile}: Props) => {
         tile.onTicket && styles.onTicket,
         tile.aimedAt && styles.aimedAt,
       ]}>
-      <Text bold numberOfLines={1} tone={tile.qty === '0' ? 'muted' : 'text'}>
-        {tile.name}
-      </Text>
       <Text
-        size="caption"
-        tone={tile.truckloadId ? 'accent' : 'muted'}
-        numberOfLines={1}>
-        {useSource(tile.truckloadId)}
+        bold
+        size={name.length > mostCharsSetLarge ? 'small' : 'body'}
+        numberOfLines={source.length > 1 ? 1 : 2}
+        tone={tile.qty === '0' ? 'muted' : 'text'}
+        style={styles.name}>
+        {name}
       </Text>
+      {source.map((part, index) => (
+        <Text
+          key={index}
+          size="caption"
+          tone={tile.truckloadId ? 'accent' : 'muted'}
+          numberOfLines={1}
+          style={styles.source}>
+          {part}
+        </Text>
+      ))}
       <Quantity
         qty={tile.qty}
         unit={tile.unit}
@@ -49,6 +61,7 @@ export const LotTile = memo(({width, height, onPick, ...tile}: Props) => {
 const useStyles = themedStyles(colors => ({
   tile: {
     flexShrink: 1,
+    paddingVertical: 2,
     paddingHorizontal: space.sm,
     borderWidth: 1,
     borderRadius: radius.card,
@@ -56,6 +69,8 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     userSelect: 'none',
   },
+  name: {flexGrow: 1, paddingTop: 2, lineHeight: 18},
+  source: {lineHeight: 15},
   onTicket: {backgroundColor: colors.selected, borderColor: colors.primary},
   aimedAt: {
     borderColor: colors.primary,

@@ -4,6 +4,7 @@ import {
   Amount,
   Button,
   Icon,
+  Notice,
   Row,
   Text,
   TicketBadge,
@@ -12,11 +13,16 @@ import {useContact, useRecord} from '../../../../../store/hooks';
 import {space} from '../../../../../theme';
 import {useSheets, useTicketSheet} from '../../../sheets';
 import {SyncBadge} from '../../../sync';
+import type {JustSaved} from '../draft/editing';
 import {useShortcuts} from '../useShortcuts';
 import {debtText, ticketName, useBuyerName} from '../words';
 
 /** Stands where Save was. The goods and customers stay in reach, and a tap on one begins the next ticket. */
-export function Saved({id, onNext}: {id: string; onNext: () => void}) {
+export function Saved({
+  id,
+  difference,
+  onNext,
+}: JustSaved & {onNext: () => void}) {
   const {t} = useTranslation();
   const sheets = useSheets();
   const ticketSheet = useTicketSheet();
@@ -53,6 +59,7 @@ export function Saved({id, onNext}: {id: string; onNext: () => void}) {
           </View>
         </View>
       )}
+      {difference && <Notice tone="warning" message={difference} />}
       <Row>
         <Button
           grow

@@ -7,7 +7,7 @@ import type {Tile} from '../draft/tiles';
 import {LotTile} from './LotTile';
 
 const gapPx = 6;
-const tileHeightPx = 68;
+const tileHeightPx = 80;
 
 export function useColumns(widthPx: number): number {
   const leastPx = (widthPx < 500 ? 108 : 150) * useWindowDimensions().fontScale;

@@ -1,6 +1,6 @@
 import {formatCents} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
-import {Chip, FilterBar, Row, Text} from '../../../../../components';
+import {Chip, Row, Text} from '../../../../../components';
 import {paidCentsOf, roundTotals, totalsOf, typedCents} from '../draft/draft';
 import {Figure, type PadProps} from './Figure';
 import {useTills} from './PayingChips';
@@ -14,10 +14,8 @@ export function DiscountFields(pad: PadProps) {
   return (
     <>
       {offered.length > 0 && (
-        <FilterBar>
-          <Row>
-            <Text size="small">{t('sales.roundTo')}</Text>
-          </Row>
+        <Row>
+          <Text size="small">{t('sales.roundTo')}</Text>
           {offered.map(cents => (
             <Chip
               key={cents}
@@ -26,7 +24,7 @@ export function DiscountFields(pad: PadProps) {
               onPress={() => roundTo(cents)}
             />
           ))}
-        </FilterBar>
+        </Row>
       )}
       <Row>
         <Figure
@@ -68,7 +66,6 @@ export function PartsFields({
           <Figure
             key={id}
             {...pad}
-            small={tills.length > 2}
             label={name}
             place={{pad: 'parts', accountId: id}}
           />

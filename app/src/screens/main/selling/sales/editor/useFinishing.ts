@@ -14,7 +14,8 @@ import {useTask} from '../../../../../utils';
 import {useMayVoid} from '../../../records/RecordScreen';
 import {checkDraft} from '../draft/check';
 import {emptyDraft, isUntouched, type TicketDraft} from '../draft/draft';
-import type {Edit} from '../draft/editing';
+import type {Edit, JustSaved} from '../draft/editing';
+import {useDifference} from './useDifference';
 
 export interface Keeping {
   first: TicketDraft;
@@ -70,13 +71,14 @@ export function useFinishing(
   const confirm = useConfirm();
   const toast = useToast();
   const post = usePosting(draft);
+  const {difference, beforeSave} = useDifference(draft);
   const refusal = useRefused('ticket', draft.id)?.error;
   useKept(draft, keeping);
   // A refused ticket lives in the queue, so its correction is kept nowhere until Save.
   useDiscardGuard(refusal !== undefined && draft !== keeping.first);
 
-  const beginNext = (savedId?: string) =>
-    edit({type: 'begin', draft: emptyDraft(newId()), savedId});
+  const beginNext = (saved?: JustSaved) =>
+    edit({type: 'begin', draft: emptyDraft(newId()), saved});
 
   async function save() {
     const checked = checkDraft(draft);
@@ -84,7 +86,7 @@ export function useFinishing(
       return edit({type: 'refuse', fault: checked.fault});
     }
     await post(checked.request);
-    beginNext(draft.id);
+    beginNext({id: draft.id, difference});
   }
 
   async function putAside() {
@@ -113,6 +115,8 @@ export function useFinishing(
   const {run, error} = useTask((end: () => Promise<unknown>) => end());
   return {
     error: error ?? refusal,
+    difference,
+    beforeSave,
     correcting: refusal !== undefined,
     save: () => run(save),
     putAside: () => run(putAside),
