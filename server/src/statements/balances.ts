@@ -3,12 +3,15 @@ import {boundsOf, type Range} from '../books/range';
 import {statement, type Db} from '../db/sql';
 import {towardBalance, type Subject} from './subject';
 
+// Only a part of a day is summed line by line.
 const subjectSince = statement<{cents: number}>(`
   SELECT coalesce(sum(cents), 0) AS cents FROM (
-    SELECT cents FROM day_totals WHERE stall_id = $1 AND subject_id = $2 AND day > $3
+    SELECT cents FROM day_totals
+    WHERE stall_id = $1 AND subject_id = $2 AND day >= $3 AND (day > $3 OR $4::timestamptz = '-infinity')
     UNION ALL
     SELECT cents FROM postings
     WHERE stall_id = $1 AND subject_id = $2 AND day = $3 AND (at, place, seq, n) >= ($4, $5, $6, $7)
+      AND $4 > '-infinity'
   ) since`);
 
 const truckloadSince = statement<{cents: number}>(`
