@@ -1,4 +1,9 @@
-import {formatCents, type Handover, type HandoverVoid} from '@steelyard/ledger';
+import {
+  formatCents,
+  type Handover,
+  type HandoverLine,
+  type HandoverVoid,
+} from '@steelyard/ledger';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {
@@ -24,11 +29,10 @@ const amount = (label: string, cents: number): SheetRow => ({
   value: formatCents(cents),
 });
 
-function accountBlock(
-  line: Handover['lines'][number],
-  t: TFunction,
-): SheetBlock {
-  const moves = [
+/** The figures that add up to an account's expected balance, on the sheet and on screen. */
+export const expectedRows = (line: HandoverLine, t: TFunction) =>
+  present<SheetRow>(
+    amount(t('sheets.handover.opening'), line.openingCents),
     amount(t('sheets.handover.receipts'), line.receiptsCents),
     amount(t('sheets.handover.payments'), -line.paymentsCents),
     amount(t('sheets.handover.transfers'), line.transfersCents),
@@ -39,7 +43,12 @@ function accountBlock(
       amount(t('sheets.handover.nextDay'), line.nextDayCents),
     line.earlierCountsCents !== 0 &&
       amount(t('sheets.handover.earlierCounts'), line.earlierCountsCents),
-  ];
+  );
+
+function accountBlock(
+  line: Handover['lines'][number],
+  t: TFunction,
+): SheetBlock {
   const counted = t('sheets.handover.counted');
   const count =
     line.countedCents === null
@@ -52,8 +61,7 @@ function accountBlock(
           },
         ];
   const rows = present<SheetRow>(
-    amount(t('sheets.handover.opening'), line.openingCents),
-    ...moves,
+    ...expectedRows(line, t),
     {
       ...amount(t('sheets.handover.expected'), line.expectedCents),
       strong: true,
@@ -67,7 +75,7 @@ function accountBlock(
   };
 }
 
-function voidRow(
+export function voidRow(
   entry: HandoverVoid,
   day: string,
   t: TFunction,
