@@ -21,6 +21,7 @@ export * from './List';
 export * from './ListRow';
 export * from './onDemand';
 export * from './Picker';
+export * from './PickerChip';
 export * from './Screen';
 export * from './states';
 export * from './tables';
