@@ -1,4 +1,5 @@
 import {randomUUID as id} from 'node:crypto';
+import {newerFirst} from '@steelyard/ledger';
 import {testMarket} from './support/market';
 import {seededDice, someTrade} from './support/trade';
 
@@ -57,6 +58,11 @@ test.each(seeds)(
         entry => entry.voids?.recordKind === 'stocktake',
       );
       const offline = foreseen(phone.rows);
+      expect(phone.tickets).toEqual(
+        [...phone.rows.records.values()]
+          .filter(row => row.recordKind === 'ticket')
+          .sort(newerFirst),
+      );
       phone.goOnline();
       await phone.do.sendNow();
 

@@ -221,7 +221,9 @@ test('a morning of 1,200 tickets is posted in order', async () => {
   phone.goOffline();
   for (const ticket of tickets) {
     await phone.do.save('ticket', ticket);
+    expect(phone.tickets[0].id).toBe(ticket.id);
   }
+  expect(phone.tickets).toHaveLength(1200);
   await phone.restart();
   phone.goOnline();
   await phone.sent();

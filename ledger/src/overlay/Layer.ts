@@ -1,5 +1,6 @@
 import type {Stall} from '../api';
 import type {Known} from '../effects';
+import {Patched} from './Patched';
 import {knownOf, type LocalRecord, type RowOf, type StallRows} from './rows';
 
 /** Whose device it is, and the stall with their roles. */
@@ -15,12 +16,12 @@ export const contactOf = (record: LocalRecord): string | null =>
       ? record.contactId
       : null;
 
-/** Changes to rows that leave the originals alone. A table is copied on its first change. */
+/** Changes to rows that leave the originals alone. */
 export class Layer implements Known {
   rows: StallRows;
   readonly userId: string;
   readonly stall: Stall;
-  private readonly copied = new Set<keyof RowOf>();
+  private readonly patched = new Set<keyof RowOf>();
   private idsByContact: Map<string, Set<string>> | null = null;
 
   constructor(rows: StallRows, {userId, stall}: Onlooker) {
@@ -34,12 +35,12 @@ export class Layer implements Known {
   }
 
   put<Table extends keyof RowOf>(table: Table, key: string, row: RowOf[Table]) {
-    if (!this.copied.has(table)) {
-      const copy = new Map<string, unknown>(this.rows[table]);
-      this.rows = {...this.rows, [table]: copy};
-      this.copied.add(table);
+    if (!this.patched.has(table)) {
+      const patched = Patched.over<unknown>(this.rows[table]);
+      this.rows = {...this.rows, [table]: patched};
+      this.patched.add(table);
     }
-    (this.rows[table] as Map<string, unknown>).set(key, row);
+    (this.rows[table] as Patched<RowOf[Table]>).set(key, row);
   }
 
   putRecord(record: LocalRecord): void {

@@ -6,11 +6,8 @@ import {
   type RecordKind,
 } from '@steelyard/ledger';
 import {useCallback, useMemo} from 'react';
-import {
-  selectLookups,
-  selectRecordsOf,
-  type LookupRow,
-} from '../selectors/rows';
+import {selectRecordsOf} from '../selectors/records';
+import {selectLookups, type LookupRow} from '../selectors/rows';
 import {
   selectCan,
   selectStall,

@@ -5,3 +5,10 @@ export const memoised = createSelectorCreator({
   memoize: lruMemoize,
   argsMemoize: lruMemoize,
 });
+
+export const startsWith = <Item>(
+  list: readonly Item[],
+  start: readonly Item[],
+) =>
+  start.length <= list.length &&
+  start.every((item, index) => item === list[index]);

@@ -1,18 +1,14 @@
 import {
   layOver,
-  newerFirst,
-  recordKinds,
-  type LocalRecord,
   type Onlooker,
   type Person,
-  type RecordKind,
   type RowOf,
   type StallRows,
 } from '@steelyard/ledger';
 import type {Mirror} from '../mirror';
 import type {Queue} from '../queue/entry';
 import type {State} from '../state';
-import {memoised} from './memoised';
+import {memoised, startsWith} from './memoised';
 import {selectMirror, selectQueue, selectStall, selectUser} from './session';
 
 const byId = <Row extends {id: string}>(
@@ -58,10 +54,6 @@ export const selectOnlooker = memoised(
   (userId, stall): Onlooker => ({userId, stall}),
 );
 
-const startsWith = <Item>(list: readonly Item[], start: readonly Item[]) =>
-  start.length <= list.length &&
-  start.every((item, index) => item === list[index]);
-
 const lastLaid = new WeakMap<
   StallRows,
   {queue: Queue; onlooker: Onlooker; rows: StallRows}
@@ -92,21 +84,3 @@ export const selectLookups = memoised(
   [selectRows, memoised([(state: State) => held('head')(state).people], byId)],
   (rows, people): Lookups => ({...rows, people}),
 );
-
-const isSameList = (a: unknown[], b: unknown[]) =>
-  a.length === b.length && startsWith(a, b);
-
-const recordsOf = (kind: RecordKind) =>
-  memoised(
-    [(state: State) => selectRows(state).records],
-    records =>
-      [...records.values()]
-        .filter(record => record.recordKind === kind)
-        .sort(newerFirst),
-    {memoizeOptions: {resultEqualityCheck: isSameList}},
-  );
-
-/** By kind: the records on the device, newest first. */
-export const selectRecordsOf = Object.fromEntries(
-  recordKinds.map(kind => [kind, recordsOf(kind) as unknown]),
-) as {[Kind in RecordKind]: (state: State) => LocalRecord<Kind>[]};

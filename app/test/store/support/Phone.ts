@@ -2,7 +2,8 @@ import {callingActions} from '../../../src/store/actions/calling';
 import {savingActions} from '../../../src/store/actions/saving';
 import {sessionActions} from '../../../src/store/actions/session';
 import {Engine} from '../../../src/store/Engine';
-import {selectRecordsOf, selectRows} from '../../../src/store/selectors/rows';
+import {selectRecordsOf} from '../../../src/store/selectors/records';
+import {selectRows} from '../../../src/store/selectors/rows';
 import {
   selectPhase,
   selectStallState,
