@@ -26,7 +26,6 @@ export const sales = {
   goods: 'Goods',
   findGoods: 'Find goods',
   findGoodsHint: 'Goods, by name or pinyin initials',
-  addProduct: 'Add a product',
   noProducts: 'There is nothing to sell yet.',
   askForProducts:
     'There is nothing to sell yet. Ask an Owner or the stock keeper to add products.',
@@ -68,7 +67,6 @@ export const sales = {
   discard: 'Discard ticket',
   discardTitle: 'Discard this ticket?',
   saved: '{{ticket}} saved',
-  correct: 'Correct',
   correctTitle: 'Correct ticket',
 
   payments: 'Payments',

@@ -27,7 +27,6 @@ export const sales: Chinese['sales'] = {
   goods: '货品',
   findGoods: '找货',
   findGoodsHint: '找货：名称或拼音首字母',
-  addProduct: '添加商品',
   noProducts: '还没有可卖的商品。',
   askForProducts: '还没有可卖的商品，请老板或库管添加。',
   emptyTicket: '在左边选货，再输入数量和单价。',
@@ -67,7 +66,6 @@ export const sales: Chinese['sales'] = {
   discard: '放弃此单',
   discardTitle: '放弃这张单？',
   saved: '{{ticket}} 已保存',
-  correct: '修改',
   correctTitle: '修改销售单',
 
   payments: '收款记录',

@@ -11,13 +11,14 @@ interface Props {
   productId: string;
   truckloadId: string | null;
   qty: string;
-  unitPriceCents: number;
+  /** Null for goods that have no price, as on a transfer. */
+  unitPriceCents: number | null;
   weighing: Record<keyof Weighing, string | number> | null;
-  lineCents: number;
+  lineCents?: number;
   children?: ReactNode;
 }
 
-/** A line of goods, on a ticket's page and in the editor. */
+/** A line of goods, on a record's page and in the ticket editor. */
 export function LineRow({qty, weighing, children, ...line}: Props) {
   const {t} = useTranslation();
   const product = useProduct(line.productId);
@@ -32,8 +33,9 @@ export function LineRow({qty, weighing, children, ...line}: Props) {
           </Text>
         </Text>
         <Text size="small">
-          {t('common.quantity', {qty, unit})} ×{' '}
-          {formatCents(line.unitPriceCents)}
+          {t('common.quantity', {qty, unit})}
+          {line.unitPriceCents !== null &&
+            ` × ${formatCents(line.unitPriceCents)}`}
         </Text>
         {weighing && (
           <Text size="small" tone="muted">
@@ -42,7 +44,7 @@ export function LineRow({qty, weighing, children, ...line}: Props) {
         )}
         {children}
       </View>
-      <Amount cents={line.lineCents} />
+      {line.lineCents !== undefined && <Amount cents={line.lineCents} />}
     </View>
   );
 }

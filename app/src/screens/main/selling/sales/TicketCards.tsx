@@ -23,7 +23,6 @@ import {
 } from '../../../../navigation';
 import {useAccount, usePerson} from '../../../../store/hooks';
 import {useDates} from '../../../../utils';
-import {SyncBadge} from '../../sync';
 import {LineRow} from './LineRow';
 import {useBuyerName} from './words';
 
@@ -78,7 +77,6 @@ export function TicketCards({ticket}: {ticket: LocalRecord<'ticket'>}) {
         <Row>
           <Amount size="figure" cents={totalCents} struck={!!ticket.voided} />
           <TicketBadge status={ticket.status} />
-          <SyncBadge sync={ticket.sync} />
         </Row>
         <Fact
           label={t('contactKinds.customer')}

@@ -24,19 +24,14 @@ export default function TicketScreen({
   const ticket = loaded.record;
   const [rewriting, setRewriting] = useState(false);
 
-  const refused = ticket?.sync === 'refused';
   const buttons = [
     useMayVoid(ticket) && {
       kind: 'outline' as const,
       label: t('sales.rewrite.action'),
       onPress: () => setRewriting(true),
     },
-    refused && {
-      label: t('sales.correct'),
-      onPress: () => navigation.navigate('TicketEditor', {correctId: id}),
-    },
     ticket !== undefined &&
-      !refused &&
+      ticket.sync !== 'refused' &&
       isOwing(ticket) &&
       canOpen('ReceiptForm') && {
         label: t('sales.receive'),

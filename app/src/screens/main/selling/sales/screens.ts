@@ -31,6 +31,6 @@ export const salesScreens: Screens<SalesParams> = {
   StockOnHand: {
     path: 'stock-on-hand',
     needs: 'tickets.write',
-    load: () => import('../stock/StockScreen'),
+    load: () => import('../stock/StockOnHandScreen'),
   },
 };

@@ -5,7 +5,7 @@ import {useContact, useTruckload} from '../../../../store/hooks';
 
 /** Until the server has numbered a ticket, it goes by its slip code. */
 export const ticketName = (
-  {number, slipCode}: LocalRecord<'ticket'>,
+  {number, slipCode}: Pick<LocalRecord<'ticket'>, 'number' | 'slipCode'>,
   t: TFunction,
 ): string =>
   number === null ? t('sales.slip', {slipCode}) : t('sales.numbered', {number});

@@ -7,10 +7,16 @@ import {
   View,
   type TextInputKeyPressEvent,
 } from 'react-native';
-import {SearchBox, Text, type Focusable} from '../../../../../components';
+import {
+  Button,
+  SearchBox,
+  Text,
+  type Focusable,
+} from '../../../../../components';
 import {useCan} from '../../../../../store/hooks';
 import {space} from '../../../../../theme';
 import {hasKeyboard, useSearch} from '../../../../../utils';
+import {ProductDialog} from '../../stock/ProductDialog';
 import {TileGrid, useColumns} from './TileGrid';
 import {useTiles} from './useTiles';
 
@@ -31,6 +37,7 @@ export const Goods = memo(
     // Nothing is aimed at until a key asks for it, so that one Enter too many adds no line.
     const [cursor, setCursor] = useState<number>();
     const [widthPx, setWidthPx] = useState(0);
+    const [adding, setAdding] = useState(false);
     const columns = useColumns(widthPx);
     const tiles = useSearch(useTiles(draftId), query);
 
@@ -48,7 +55,7 @@ export const Goods = memo(
     );
     const pickAtCursor = () => {
       const tile = tiles[cursor ?? -1];
-      return tile && pick(tile);
+      return tile ? pick(tile) : setAdding(mayAdd && query !== '');
     };
     const moveCursor = (event: TextInputKeyPressEvent) => {
       const step = {
@@ -71,6 +78,14 @@ export const Goods = memo(
           <Text tone="muted" align="center">
             {t(query ? 'common.noMatch' : nothing)}
           </Text>
+        )}
+        {mayAdd && (
+          <Button
+            kind="clear"
+            icon="plus"
+            label={t('stock.products.add')}
+            onPress={() => setAdding(true)}
+          />
         )}
       </View>
     );
@@ -99,6 +114,13 @@ export const Goods = memo(
             cursor={hasKeyboard ? cursor : undefined}
             page={draftId + query}
             onPick={pick}
+          />
+        )}
+        {adding && (
+          <ProductDialog
+            name={query.trim()}
+            onAdded={productId => pick({productId, truckloadId: null})}
+            onClose={() => setAdding(false)}
           />
         )}
       </View>
