@@ -16,8 +16,9 @@ function runEngines(device: Device, onStart: (started: Started) => void) {
 
   const start = (hasLock: boolean) =>
     inTurn(async () => {
+      const retrying = engine?.mode === 'unreadable';
       await engine?.stop();
-      engine = await new Engine(device).start({hasLock});
+      engine = await new Engine(device).start({hasLock, retrying});
       const reopen = () => (hasLock ? start(true) : lock.takeOver());
       onStart({engine, mode: engine.mode, reopen, run: ++run});
     });

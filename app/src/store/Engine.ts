@@ -74,7 +74,7 @@ export class Engine {
   }
 
   /** Without the lock it only reads the preferences, to say so in the user's language. */
-  async start({hasLock} = {hasLock: true}): Promise<this> {
+  async start({hasLock = true, retrying = false} = {}): Promise<this> {
     await new Promise<void>(resolve => {
       this.persistor = persistStore(this.store, null, resolve);
     });
@@ -83,7 +83,7 @@ export class Engine {
     } else if (!this.settings.wasRead()) {
       this.mode = 'unreadable';
     } else {
-      await this.resume().catch(() => (this.mode = 'unreadable'));
+      await this.resume(retrying).catch(() => (this.mode = 'unreadable'));
     }
     return this;
   }
@@ -133,9 +133,11 @@ export class Engine {
     });
   }
 
-  private async resume() {
+  private async resume(retrying: boolean) {
     const {user, serverUrl, stalls, expired} = this.session;
-    const kept = await this.device.vault.read();
+    const reading = this.device.vault.read();
+    // A keychain can break for good, and then signing in again is the way to the queue.
+    const kept = await (retrying ? reading.catch(() => null) : reading);
     const credential =
       kept?.userId === user?.id && kept?.serverUrl === serverUrl ? kept : null;
     const unsent = credential && (await readUnsent(this.shelf, credential));

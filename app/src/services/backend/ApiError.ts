@@ -40,7 +40,7 @@ export class ApiError extends Error {
   }
 }
 
-export const problemOf = ({code, message, extra}: Refusal): Problem => ({
+const problemOf = ({code, message, extra}: Refusal): Problem => ({
   ...extra,
   code,
   status: statusOf[code],
