@@ -9,11 +9,12 @@ import {
 import {emptyTally, lotOf, pricePurchase, priceTicket} from '../effects';
 import {derivedId, lotKey, slipCode} from '../ids';
 import {toMilli, toQty} from '../numbers/decimal';
-import {mulDiv, sum} from '../numbers/money';
+import {mulDiv} from '../numbers/money';
 import {truckloadFor} from '../visibility';
 import type {Layer} from './Layer';
+import {leftToWriteOff} from './leftToWriteOff';
 import {recordEffects, standsAt} from './recordEffects';
-import {isOwing, type Local, type LocalRecord} from './rows';
+import type {Local, LocalRecord} from './rows';
 
 export type Head = Local<RecordHead>;
 
@@ -51,24 +52,6 @@ function contactNamed(layer: Layer, {contactId, ticketIds}: Naming) {
   return (
     contactId ?? (ticket?.recordKind === 'ticket' ? ticket.customerId : null)
   );
-}
-
-/** What a write-off could clear: positive where it is owed to the stall. */
-function owedCents(layer: Layer, request: RequestOf<'writeOff'>) {
-  if (request.truckloadId) {
-    return -(layer.get('truckloads', request.truckloadId)?.leftCents ?? 0);
-  }
-  if (request.ticketIds.length > 0) {
-    return sum(
-      request.ticketIds
-        .flatMap(id => layer.get('records', id) ?? [])
-        .filter(isOwing)
-        .map(ticket => ticket.totalCents - ticket.paidCents),
-    );
-  }
-  const {kind, balanceCents = 0} =
-    layer.get('contacts', request.contactId) ?? {};
-  return kind === 'supplier' ? -balanceCents : Math.max(0, balanceCents);
 }
 
 /** By lot, what the records on the device have moved after a moment. */
@@ -140,7 +123,7 @@ export const foresee: {
 
   writeOff(layer, request, head) {
     const {amountCents, reason, truckloadId} = request;
-    const owed = owedCents(layer, request);
+    const owed = leftToWriteOff(layer.rows, request);
     const consignorId = truckloadId && layer.consignorOf(truckloadId);
     return {
       ...head,
