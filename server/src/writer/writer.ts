@@ -40,9 +40,16 @@ function takeGroup(queue: Waiting[]): Waiting[] {
 /** A request that has arrived takes this many turns of the event loop to reach a queue. */
 const turnsToQueue = 4;
 
-async function letRequestsIn(): Promise<void> {
-  for (let turn = 0; turn < turnsToQueue; turn++) {
+/** Past this many, a commit's own cost is spread too thin to be worth waiting for more. */
+const tasksWorthGathering = 32;
+
+/** Waits for as long as requests keep reaching the queue, but never for the network. */
+async function gather(queue: Waiting[]): Promise<void> {
+  for (let idleTurns = 0; idleTurns < turnsToQueue;) {
+    const size = queue.length;
     await setImmediate();
+    const isGrowing = queue.length > size && size < tasksWorthGathering;
+    idleTurns = isGrowing ? 0 : idleTurns + 1;
   }
 }
 
@@ -107,13 +114,13 @@ export class Writer {
   private async drain(stallId: string, queue: Waiting[]): Promise<void> {
     // The embedded database works in this thread, so starting it early overlaps with nothing.
     const isEmbedded = this.resources.db.options.max === 1;
-    await letRequestsIn();
+    await gather(queue);
     while (queue.length > 0) {
       const group = takeGroup(queue);
       await this.run(stallId, group);
       this.statistics.noteWrites(group.length);
       if (isEmbedded) {
-        await letRequestsIn();
+        await gather(queue);
       }
     }
     this.queues.delete(stallId);
