@@ -1,14 +1,6 @@
-import {formatCents, slipCode, type LocalRecord} from '@steelyard/ledger';
+import {formatCents, type LocalRecord} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
-import {
-  Amount,
-  Card,
-  Fact,
-  Group,
-  ListRow,
-  Notice,
-  useToast,
-} from '../../../components';
+import {Card, Fact, Notice, useToast} from '../../../components';
 import {useCanOpen, useNav, type RouteProps} from '../../../navigation';
 import {
   useAccount,
@@ -19,13 +11,11 @@ import {
   useToday,
   useTruckload,
 } from '../../../store/hooks';
-import {useDates} from '../../../utils';
 import {RecordScreen} from '../records/RecordScreen';
 import type {VoidAnswer} from '../records/VoidDialog';
-import {SyncBadge} from '../sync';
 import {roundOffIdOf, standingCents, type Entry} from './entries';
 import {EntryAmount} from './lists/EntryRow';
-import {useShortList} from './useShortList';
+import {PaidTickets} from './PaidTickets';
 
 interface Props {
   entry: Entry;
@@ -59,9 +49,7 @@ function Facts({entry, roundOff}: Props) {
   const {kind, truckloadId, returnedCents} = entry;
   const isTransfer = kind === 'transfer';
   return (
-    <Card
-      title={t(`cashCategories.${entry.category}`)}
-      right={<SyncBadge sync={entry.sync} />}>
+    <Card title={t(`cashCategories.${entry.category}`)}>
       <EntryAmount entry={entry} size="figure" />
       {contact && (
         <Fact
@@ -104,31 +92,6 @@ function Facts({entry, roundOff}: Props) {
       )}
       {entry.note ? <Fact label={t('common.note')} value={entry.note} /> : null}
     </Card>
-  );
-}
-
-function PaidTickets({entry}: Props) {
-  const {t} = useTranslation();
-  const navigation = useNav();
-  const dates = useDates();
-  const {shown, more} = useShortList(entry.allocations, 10);
-  return (
-    <Group title={t('cashier.paysTickets')}>
-      {shown.map(({ticketId, number, day, cents}, index) => (
-        <ListRow
-          key={index}
-          chevron
-          title={t(number ? 'sales.numbered' : 'sales.slip', {
-            number,
-            slipCode: slipCode(ticketId),
-          })}
-          subtitle={dates.day(day)}
-          right={<Amount cents={cents} />}
-          onPress={() => navigation.push('Ticket', {id: ticketId})}
-        />
-      ))}
-      {more}
-    </Group>
   );
 }
 
@@ -192,7 +155,7 @@ export default function CashEntryScreen({route}: RouteProps<'CashEntry'>) {
       {entry => (
         <>
           <Facts entry={entry} roundOff={roundOff} />
-          <PaidTickets entry={entry} />
+          <PaidTickets allocations={entry.allocations} />
         </>
       )}
     </RecordScreen>
