@@ -7,14 +7,9 @@ const market = testMarket();
 let stall: TestStall;
 let owner, clerk, ticket, close;
 
-const waiting = phone =>
-  [...phone.mirror.approvals.values()].filter(
-    each => each.status === 'waiting',
-  );
-
 async function decide(decision: 'approve' | 'decline') {
-  await owner.until(() => waiting(owner).length > 0);
-  await owner.do.call(decision, {params: {id: waiting(owner)[0].id}});
+  await owner.until(() => owner.waitingApprovals.length > 0);
+  await owner.do.call(decision, {params: {id: owner.waitingApprovals[0].id}});
 }
 
 // The day is closed while the clerk's ticket is still on the phone.
@@ -44,7 +39,7 @@ test("a ticket for a closed day goes to an Owner with its receipt, and is posted
     'approval',
     'approval',
   ]);
-  expect(waiting(clerk).map(each => each.requests.length)).toEqual([2]);
+  expect(clerk.waitingApprovals.map(each => each.requests.length)).toEqual([2]);
   expect(clerk.tickets[0].status).toBe('paid');
 
   await decide('approve');
@@ -63,7 +58,7 @@ test('an Owner is asked once, though the reply is lost and the phone restarts', 
   clerk.goOnline();
   clerk.link.fate = ({path}) =>
     path.endsWith('/batch') ? 'pass' : 'loseReply';
-  await owner.until(() => waiting(owner).length > 0);
+  await owner.until(() => owner.waitingApprovals.length > 0);
   await clerk.restart();
   clerk.goOnline();
   await clerk.do.sendNow();

@@ -1,10 +1,8 @@
-import {randomUUID as id} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {ok} from '@steelyard/dev';
 import {verify} from '../../../server/src/verify/verify';
-import {selectToday} from '../../src/store/selectors/session';
-import {nextDayChosen} from '../../src/store/state/session';
 import {Auditor} from './support/Auditor';
+import {happenings} from './support/happenings';
 import {faults} from './support/link';
 import {testMarket} from './support/market';
 import {seededDice, someTrade} from './support/trade';
@@ -18,7 +16,6 @@ const seeds = Array.from(
   (_, index) => firstSeed + index,
 );
 const steps = 90;
-const hourMs = 3_600_000;
 
 /** What a user meets on a bad day, and answers by trying again. */
 const everyday = [
@@ -32,11 +29,6 @@ const everyday = [
   'day_closed',
   'expected_changed',
 ];
-
-const waitingApprovals = phone =>
-  [...phone.mirror.approvals.values()].filter(
-    each => each.status === 'waiting',
-  );
 
 async function getToWork(phone, stall) {
   if (phone.engine.mode !== 'running') {
@@ -52,105 +44,6 @@ async function getToWork(phone, stall) {
   } else {
     phone.device.hintConnection();
   }
-}
-
-/** Each with its weight. */
-function happenings({phone, stall, dice, auditor, weather}) {
-  async function save(items) {
-    const taps = dice.chance(15) ? 2 : 1;
-    await Promise.any(
-      Array.from({length: taps}, () => phone.do.saveTogether(items)),
-    ).catch(({errors}) => Promise.reject(errors[0]));
-    items.forEach(item => auditor.savedIds.add(item.request.id));
-  }
-
-  async function dealWithRefusal() {
-    // A copy still in the air might be let in after the refusal was heard.
-    await phone.link.drained();
-    const entry = dice.pick(
-      phone.queue.filter(each => each.sync === 'refused'),
-    );
-    if (entry?.command.request.category === 'transfer') {
-      await phone.do.save('cashEntry', {
-        ...entry.command.request,
-        amountCents: 1,
-      });
-    } else if (entry && dice.chance(50)) {
-      await phone.do.retry([entry.id]);
-    } else if (entry) {
-      auditor.discardedIds.add(entry.id);
-      await phone.do
-        .discard(entry.id)
-        .catch(() => auditor.discardedIds.delete(entry.id));
-    }
-  }
-
-  async function closeDay() {
-    const {day, lines} = await stall.get('/settlements/preview');
-    const counted = lines.map(line => ({
-      ...line,
-      countedCents: line.expectedCents - dice.below(3),
-    }));
-    await stall.owner.post(`/stalls/${stall.id}/settlements`, {
-      id: id(),
-      day,
-      lines: counted,
-    });
-  }
-
-  async function decide() {
-    const approval =
-      phone.email === stall.ownerEmail && dice.pick(waitingApprovals(phone));
-    if (approval) {
-      await phone.do.call(dice.chance(75) ? 'approve' : 'decline', {
-        params: {id: approval.id},
-      });
-    }
-  }
-
-  async function expireToken() {
-    const {token} = await phone.device.vault.read();
-    await server.client(token).delete('/auth/sessions/current');
-  }
-
-  async function changeRoles() {
-    if (phone.email !== stall.ownerEmail) {
-      await stall.patch(`/members/${phone.memberId}`, {
-        roles: ['sales', dice.pick(['cashier', 'stock'])],
-      });
-    }
-  }
-
-  const isCashier = () => !phone.mirror.head.stall.roles.includes('stock');
-  return [
-    [36, () => save(someTrade(phone, dice, auditor.isFree))],
-    [
-      20,
-      () =>
-        save(
-          auditor.tracer(
-            phone,
-            isCashier() && dice.chance(40) ? 'cashEntry' : 'ticket',
-            1 + dice.below(50),
-          ),
-        ),
-    ],
-    [4, () => phone.goOffline()],
-    [12, () => weather(phone)],
-    [5, () => phone.kill().then(() => phone.start())],
-    [3, () => (phone.device.skewMs = (dice.below(480) - 240) * hourMs)],
-    [2, () => server.clock.advance(dice.below(14) * hourMs)],
-    [
-      2,
-      () =>
-        phone.engine.store.dispatch(nextDayChosen(selectToday(phone.state))),
-    ],
-    [5, dealWithRefusal],
-    [2, closeDay],
-    [8, decide],
-    [2, expireToken],
-    [1, changeRoles],
-  ].flatMap(([weight, happening]) => Array(weight).fill(happening));
 }
 
 /** The air clears, everyone signs in, and the Owner lets in all that waits. */
@@ -173,7 +66,7 @@ async function calmDown(phones, stall) {
         }
       }
     }
-    for (const approval of waitingApprovals(phones[0])) {
+    for (const approval of phones[0].waitingApprovals) {
       await phones[0].do.call('approve', {params: {id: approval.id}});
     }
   }
@@ -246,7 +139,9 @@ test.each(seeds)(
       const atWork = phone.engine.mode === 'running' && phone.phase === 'ready';
       try {
         await (atWork
-          ? dice.pick(happenings({phone, stall, dice, auditor, weather}))()
+          ? dice.pick(
+              happenings({server, phone, stall, dice, auditor, weather}),
+            )()
           : getToWork(phone, stall));
       } catch (error) {
         if (!everyday.includes(error.code)) {

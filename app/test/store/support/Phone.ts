@@ -8,6 +8,7 @@ import {
   selectPhase,
   selectStallState,
 } from '../../../src/store/selectors/session';
+import {selectWaitingApprovals} from '../../../src/store/selectors/unsent';
 import {memoryDevice} from '../../support/memoryDevice';
 import type {Link} from './link';
 
@@ -52,6 +53,10 @@ export class Phone {
 
   get queue() {
     return selectStallState(this.state).queue;
+  }
+
+  get waitingApprovals() {
+    return selectWaitingApprovals(this.state);
   }
 
   get mirror() {
