@@ -5,7 +5,7 @@ import {Auditor} from './support/Auditor';
 import {happenings} from './support/happenings';
 import {faults} from './support/link';
 import {testMarket} from './support/market';
-import {seededDice, someTrade} from './support/trade';
+import {seededDice} from './support/trade';
 
 const market = testMarket();
 const {server} = market;

@@ -1,6 +1,7 @@
 import {randomUUID as id} from 'node:crypto';
 import {selectToday} from '../../../src/store/selectors/session';
 import {nextDayChosen} from '../../../src/store/state/session';
+import {someTrade} from './trade';
 
 const hourMs = 3_600_000;
 
