@@ -68,7 +68,7 @@ async function decide(
       'An Owner has already decided otherwise.',
     );
   }
-  return toApproval(row);
+  return toApproval(caller, row);
 }
 
 export const approvalRoutes: Route[] = [
@@ -93,7 +93,10 @@ export const approvalRoutes: Route[] = [
             now(),
           );
         }
-        return toApproval((await readOne(tx, stallId, null, body.id))[0]!);
+        return toApproval(
+          caller,
+          (await readOne(tx, stallId, null, body.id))[0]!,
+        );
       }),
   ),
 
@@ -110,12 +113,15 @@ export const approvalRoutes: Route[] = [
         limit + 1,
       );
       const {items, next} = toPage(rows, limit, row => row.seq);
-      return {items: items.map(toApproval), next};
+      return {items: items.map(row => toApproval(caller, row)), next};
     },
   ),
 
   route(endpoints.readApproval, async ({db, caller, params: {stallId, id}}) =>
-    toApproval(found((await readOne(db, stallId, askedBy(caller), id))[0])),
+    toApproval(
+      caller,
+      found((await readOne(db, stallId, askedBy(caller), id))[0]),
+    ),
   ),
 
   route(endpoints.approve, async call => {
@@ -127,14 +133,14 @@ export const approvalRoutes: Route[] = [
         call,
         stallId,
         {userId: row.createdBy, roles: row.roles, approval},
-        toApproval(row).requests,
+        toApproval(call.caller, row).requests,
       );
     });
   }),
 
   route(endpoints.decline, call =>
     decide(call, 'declined', async row =>
-      toApproval(row).requests.map(() =>
+      toApproval(call.caller, row).requests.map(() =>
         refused(new Refusal('day_closed', 'An Owner declined this.')),
       ),
     ),

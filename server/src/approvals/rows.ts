@@ -1,4 +1,10 @@
-import {can, type Approval, type Role, type Viewer} from '@steelyard/ledger';
+import {
+  can,
+  problem,
+  type Approval,
+  type Role,
+  type Viewer,
+} from '@steelyard/ledger';
 
 export interface ApprovalRow extends Omit<Approval, 'requests' | 'items'> {
   requests: string;
@@ -19,7 +25,27 @@ export const selectApprovals = `
 export const askedBy = ({userId, roles}: Viewer): string | null =>
   can(roles, 'books.oversee') ? null : userId;
 
-export const toApproval = (row: ApprovalRow): Approval => ({
+/** Results were written for the roles held at the asking. With one of those gone, only the outcomes show. */
+function resultsFor({roles}: Viewer, row: ApprovalRow): Approval['items'] {
+  const results: {status: number; body: {id?: string}}[] = JSON.parse(
+    row.results,
+  );
+  if (
+    can(roles, 'books.oversee') ||
+    row.roles.every(role => roles.includes(role))
+  ) {
+    return results;
+  }
+  return results.map(({status, body}) => {
+    if (status < 300) {
+      return {status, body: {id: body.id}};
+    }
+    const {title, code, fields} = problem.parse(body);
+    return {status, body: {title, status, code, detail: title, fields}};
+  });
+}
+
+export const toApproval = (viewer: Viewer, row: ApprovalRow): Approval => ({
   id: row.id,
   stallId: row.stallId,
   status: row.status,
@@ -28,5 +54,5 @@ export const toApproval = (row: ApprovalRow): Approval => ({
   decidedBy: row.decidedAt && row.decidedBy,
   decidedAt: row.decidedAt,
   requests: JSON.parse(row.requests),
-  items: JSON.parse(row.results),
+  items: resultsFor(viewer, row),
 });

@@ -158,7 +158,7 @@ export const readChanges = (
         .flatMap(
           row => recordFor(viewer, toRecord(row), ownerAccountIds) ?? [],
         ),
-      approvals: approvals.map(toApproval),
+      approvals: approvals.map(row => toApproval(viewer, row)),
       postedIds: posted.map(({id}) => id),
     };
   });

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {dayMs} from '@steelyard/ledger';
 import {ok, testServer} from '../support';
 import {
@@ -116,6 +117,39 @@ test('a change of roles and a removal hold from the next request', async () => {
   await ok(owner.patch(clerk.memberPath, {status: 'removed'}));
   expect(outcome(await clerk.get(path))).toBe('403 forbidden');
   expect((await ok(clerk.get('/stalls'))).items).toEqual([]);
+});
+
+test('the figures in an approval are kept from an author who has since lost the role', async () => {
+  const {owner, path, hire} = await openStall(server);
+  const keeper = await hire('stock');
+  const [id, productId] = [randomUUID(), randomUUID()];
+  const count = {id: randomUUID(), lines: [{productId, countedQty: '68'}]};
+  const items = [
+    {path: '/stocktakes', body: count},
+    {
+      path: '/products',
+      body: {id: productId, name: 'Leek', unit: 'kg', defaultPriceCents: 0},
+    },
+    {path: '/stocktakes', body: count},
+  ];
+  await ok(keeper.post(`${path}/approvals`, {id, items}));
+  await ok(owner.post(`${path}/approvals/${id}/approve`));
+  const read = () => ok(keeper.get(`${path}/approvals/${id}`));
+  expect((await read()).items[2].body.lines).toMatchObject([
+    {expectedQty: '0'},
+  ]);
+
+  await ok(owner.patch(keeper.memberPath, {roles: ['sales']}));
+  const approval = await read();
+  expect(approval.items.map(outcome)).toEqual([
+    '400 invalid lines.0.productId unknown_id',
+    '201',
+    '201',
+  ]);
+  expect(approval.items[2].body).toEqual({id: count.id});
+  expect(
+    (await ok(keeper.post(`${path}/changes`, {pendingIds: [id]}))).approvals,
+  ).toEqual([approval]);
 });
 
 test('someone who was removed comes back only by a new invite', async () => {
