@@ -11,7 +11,7 @@ export const files = {
         'Choose an .xlsx or .csv file with Name and Unit columns. Price, Opening quantity and Unit cost are read too. Headers may be in English or Chinese.',
     },
     safe: 'You see each row before anything is added. Importing a file twice adds nothing.',
-    kind: 'Rows that name no kind are',
+    kind: 'Kind, where the file gives none',
     template: 'Get the template',
     choose: 'Choose a file',
     chooseAnother: 'Another file',

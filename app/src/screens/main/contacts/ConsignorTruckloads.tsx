@@ -1,7 +1,15 @@
 import {formatCents, type Local, type Truckload} from '@steelyard/ledger';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Amount, Badge, Empty, List, ListRow, Text} from '../../../components';
+import {
+  Amount,
+  Badge,
+  Empty,
+  List,
+  ListRow,
+  Notice,
+  Text,
+} from '../../../components';
 import {useNav} from '../../../navigation';
 import {usePages, useTruckloads} from '../../../store/hooks';
 import {useDates} from '../../../utils';
@@ -14,7 +22,7 @@ function TruckloadRow({truckload}: {truckload: Local<Truckload>}) {
   const {
     id,
     status,
-    salesCents = 0,
+
     dueCents = 0,
     paidCents = 0,
     leftCents = 0,
@@ -36,7 +44,6 @@ function TruckloadRow({truckload}: {truckload: Local<Truckload>}) {
         onPress={() => navigation.navigate('AccountOfSales', {id})}>
         <Text size="small" tone="muted">
           {t('contacts.truckloads.figures', {
-            sales: formatCents(salesCents),
             due: formatCents(dueCents),
             paid: formatCents(paidCents),
           })}
@@ -66,13 +73,21 @@ export function ConsignorTruckloads({
       b.arrivedAt.localeCompare(a.arrivedAt),
     );
   }, [held, pages.items, consignorId]);
+  const offline = pages.error?.code === 'offline';
   return (
     <List
       items={truckloads}
-      paging={pages}
+      paging={offline ? undefined : pages}
       keyOf={truckload => truckload.id}
       renderItem={truckload => <TruckloadRow truckload={truckload} />}
-      header={children}
+      header={
+        <>
+          {children}
+          {offline && (
+            <Notice tone="warning" message={t('contacts.truckloads.offline')} />
+          )}
+        </>
+      }
       empty={
         <Empty
           icon="truck-outline"

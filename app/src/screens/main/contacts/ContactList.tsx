@@ -67,15 +67,6 @@ export const ContactList = memo(function ContactList({kind, search}: Props) {
         <SegmentTotal kind={kind} contacts={all} />
       )}
       <FilterBar>
-        {archivedCount > 0 && (
-          <Chip
-            role="checkbox"
-            icon="archive-outline"
-            label={t('contacts.archivedCount', {number: archivedCount})}
-            selected={onlyArchived}
-            onPress={() => setWantsArchived(!onlyArchived)}
-          />
-        )}
         {seesBalances && all.length > 0 && (
           <Chips
             label={t('contacts.sortBy')}
@@ -85,6 +76,15 @@ export const ContactList = memo(function ContactList({kind, search}: Props) {
             }))}
             value={order}
             onChange={setOrder}
+          />
+        )}
+        {archivedCount > 0 && (
+          <Chip
+            role="checkbox"
+            icon="archive-outline"
+            label={t('contacts.archivedCount', {number: archivedCount})}
+            selected={onlyArchived}
+            onPress={() => setWantsArchived(!onlyArchived)}
           />
         )}
       </FilterBar>

@@ -4,12 +4,11 @@ import {useToast, type IconAction} from '../../../components';
 import {useCall} from '../../../store/hooks';
 import {useErrorText} from '../../../utils';
 
-/** Archives a contact, with undo, or restores one that is archived. */
-export function useArchive({
-  id,
-  name,
-  archived: isArchived,
-}: Contact): IconAction {
+/** Archives a contact or product, with undo, or restores one that is archived. */
+export function useArchive(
+  {id, name, archived: isArchived}: Pick<Contact, 'id' | 'name' | 'archived'>,
+  update: 'updateContact' | 'updateProduct' = 'updateContact',
+): IconAction {
   const {t} = useTranslation();
   const call = useCall();
   const toast = useToast();
@@ -17,7 +16,7 @@ export function useArchive({
 
   async function set(archived: boolean) {
     try {
-      await call('updateContact', {params: {id}, body: {archived}});
+      await call(update, {params: {id}, body: {archived}});
       if (archived) {
         toast(t('contacts.wasArchived', {name}), {undo: () => set(false)});
       } else {

@@ -113,7 +113,7 @@ export default function ImportScreen({
                   label={t('files.import.kind')}
                   options={contactKinds.map(value => ({
                     value,
-                    label: t(`contacts.segments.${value}`),
+                    label: t(`contactKinds.${value}`),
                   }))}
                   value={kind}
                   onChange={setKind}

@@ -85,6 +85,12 @@ function Account({
     truckload,
   } as const;
   const hasUnsent = deviceLines(subject, useStallRows(), isUnsent).length > 0;
+  const params = {id: truckload.id};
+  const makeSheet = async () => {
+    const latest = await call('readAccountOfSales', {params});
+    const printedAt = stamp(now(), timeZone);
+    return accountSheet({stallName, account: latest, hasUnsent, printedAt}, t);
+  };
   return (
     <>
       {hasUnsent && (
@@ -92,17 +98,9 @@ function Account({
       )}
       <Reckoning account={account} />
       <ShareChips
-        makeSheet={async () =>
-          accountSheet(
-            {stallName, account, hasUnsent, printedAt: stamp(now(), timeZone)},
-            t,
-          )
-        }
+        makeSheet={makeSheet}
         makeSpreadsheet={() =>
-          call('exportAccountOfSales', {
-            params: {id: truckload.id},
-            query: {language},
-          })
+          call('exportAccountOfSales', {params, query: {language}})
         }>
         {can('sources.statements') && (
           <Chip

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Table} from '../../../../components';
+import {Button, Card, Table, type TableRow} from '../../../../components';
 import {useOpenRecord} from '../../../../navigation';
+import {present} from '../../../../services/sheets';
 import {useDates} from '../../../../utils';
 import type {Section} from './sections';
 
@@ -16,18 +17,21 @@ export function SectionCard({
   const dates = useDates();
   const openRecord = useOpenRecord();
   const [shown, setShown] = useState(rowsAtOnce);
+  const underTheirDays = rows
+    .slice(0, shown)
+    .flatMap(({day, cells, record}, index) =>
+      present<TableRow>(
+        day !== rows[index - 1]?.day && {
+          key: day,
+          cells: [dates.day(day)],
+          strong: true,
+        },
+        {key: `${index}`, cells, onPress: record && (() => openRecord(record))},
+      ),
+    );
   return (
     <Card title={title}>
-      <Table
-        columns={columns}
-        rows={rows
-          .slice(0, shown)
-          .map(({day, cells: [name, ...figures], record}, index) => ({
-            key: `${index}`,
-            cells: [`${dates.date(day)}\n${name}`, ...figures],
-            onPress: record && (() => openRecord(record)),
-          }))}
-      />
+      <Table columns={columns} rows={underTheirDays} />
       {rows.length > shown && (
         <Button
           kind="clear"

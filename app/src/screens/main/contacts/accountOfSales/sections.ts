@@ -34,7 +34,7 @@ function quantity(
 const fates = ['received', 'sold', 'lost', 'transferred', 'left'] as const;
 
 /** What became of each product. */
-export const goodsOf = ({goods}: AccountOfSales, t: TFunction) =>
+export const goodsOf = ({goods}: Pick<AccountOfSales, 'goods'>, t: TFunction) =>
   goods.map(product => ({
     id: product.productId,
     title: product.name,

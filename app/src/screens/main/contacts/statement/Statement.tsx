@@ -1,4 +1,4 @@
-import {formatCents, limits} from '@steelyard/ledger';
+import {formatCents} from '@steelyard/ledger';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,16 +11,13 @@ import {
   Screen,
   type ScreenProps,
 } from '../../../../components';
-import {useLanguage} from '../../../../locales';
-import {useCall, useNow, useStall} from '../../../../store/hooks';
 import type {DayRange} from '../../../../utils';
-import {stamp} from '../../sheets/stamp';
 import {LineRow} from './LineRow';
 import {isUnsent} from './lines';
 import {ShareChips} from './ShareChips';
-import {statementSheet} from './statementSheet';
-import {callsOf, type Subject} from './subject';
+import type {Subject} from './subject';
 import {useLines} from './useLines';
+import {mostSheetLines, useSharing} from './useSharing';
 
 interface Props {
   subject: Subject;
@@ -33,50 +30,25 @@ function StatementLines({
   children,
 }: Props) {
   const {t} = useTranslation();
-  const call = useCall();
-  const stall = useStall();
-  const now = useNow();
-  const language = useLanguage();
   const subject = useMemo(
     () => ({kind, id, name, truckload}),
     [kind, id, name, truckload],
   );
   const [range, setRange] = useState<DayRange>({});
-  const [tooLong, setTooLong] = useState<DayRange>();
   const {lines, partial, balances, paging} = useLines(subject, range);
-  const {read, save, params, query} = callsOf(subject, range);
-
-  const makeSheet = async () => {
-    const page = await call(read, {
-      params,
-      query: {...query, limit: limits.pageItems},
-    });
-    if (page.next) {
-      setTooLong(range);
-      return undefined;
-    }
-    const printedAt = stamp(now(), stall.timeZone);
-    const hasUnsent = lines.some(isUnsent);
-    return statementSheet(
-      {stallName: stall.name, subject, range, page, printedAt, hasUnsent},
-      t,
-    );
-  };
+  const unsent = lines.filter(isUnsent);
+  const {tooLong, ...sharing} = useSharing(subject, range, unsent);
 
   const header = (
     <>
       {children}
-      <ShareChips
-        makeSheet={makeSheet}
-        makeSpreadsheet={() =>
-          call(save, {params, query: {...query, language}})
-        }>
+      <ShareChips {...sharing}>
         <RangeFilter allowAll value={range} onChange={setRange} />
       </ShareChips>
-      {tooLong === range && (
+      {tooLong && (
         <Notice
           tone="warning"
-          message={t('contacts.statement.tooLong', {most: limits.pageItems})}
+          message={t('contacts.statement.tooLong', {most: mostSheetLines})}
         />
       )}
       {partial && (
@@ -90,7 +62,11 @@ function StatementLines({
           />
           <Fact
             strong
-            label={t('contacts.statement.closing')}
+            label={t(
+              unsent.length > 0
+                ? 'contacts.statement.closingSent'
+                : 'contacts.statement.closing',
+            )}
             value={formatCents(balances.closingCents)}
           />
         </Card>

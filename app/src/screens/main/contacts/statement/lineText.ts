@@ -21,9 +21,7 @@ function nameOf(line: Line, {kind}: Subject, t: TFunction): string {
   }
   if (record.recordKind === 'ticket') {
     return ticketName(
-      {number: line.ticketNumber, slipCode: line.slipCode ?? ''} as Parameters<
-        typeof ticketName
-      >[0],
+      {number: line.ticketNumber, slipCode: line.slipCode ?? ''},
       t,
     );
   }

@@ -117,3 +117,10 @@ export function deviceLines(
 /** Whether it counts in the device's balances, but not yet in the server's. */
 export const isUnsent = ({sync}: Local<object>) =>
   sync === 'pending' || sync === 'approval';
+
+export const voidOf = (line: Line): Line => ({
+  ...line,
+  isVoid: true,
+  wasVoided: false,
+  amountCents: -line.amountCents,
+});

@@ -1,15 +1,18 @@
 import type {LocalRecord} from '@steelyard/ledger';
 import {useMemo} from 'react';
-import {usePages, useStallRows} from '../../../../store/hooks';
+import {skip, usePages, useStallRows} from '../../../../store/hooks';
 import type {DayRange} from '../../../../utils';
-import {deviceLines, type Line} from './lines';
+import {deviceLines, voidOf, type Line} from './lines';
 import {callsOf, type Subject} from './subject';
 
 /** The server's lines under what is still unsent. With no connection, those that the device holds. */
 export function useLines(subject: Subject, range: DayRange) {
   const {read, params, query} = callsOf(subject, range);
-  const pages = usePages(read, {params, query});
   const rows = useStallRows();
+  const isPosted = !(
+    rows.contacts.get(subject.id) ?? rows.accounts.get(subject.id)
+  )?.sync;
+  const pages = usePages(read, isPosted ? {params, query} : skip);
   const offline = pages.error?.code === 'offline';
   const partial = offline && !pages.first;
 
@@ -22,7 +25,10 @@ export function useLines(subject: Subject, range: DayRange) {
       !listed.has(voided?.id ?? id) &&
       day >= from &&
       day <= (to ?? day);
-    return [...deviceLines(subject, rows, isWanted), ...pages.items];
+    const held = deviceLines(subject, rows, isWanted).map(line =>
+      listed.has(line.record.id) ? voidOf(line) : line,
+    );
+    return [...held, ...pages.items];
   }, [subject, range, rows, pages.items, partial]);
 
   return {
