@@ -14,7 +14,7 @@ interface Payment {
   amount?: string;
 }
 
-/** The Cashier tab, its forms and an entry's page. */
+/** The Cashier tab and its forms. */
 export class CashierPage {
   /** Which debts a receipt on total debt will pay. */
   readonly shares: Locator;
@@ -87,13 +87,5 @@ export class CashierPage {
     return front
       .getByRole('switch', {name})
       .or(front.getByRole('checkbox', {name}));
-  }
-
-  /** Voids the record whose page is open. */
-  async void(reason: string): Promise<void> {
-    await this.app.press('Void');
-    await this.app.fill({Reason: reason});
-    await this.app.press('Void');
-    await expect(this.app.text(/^Voided by/)).toBeVisible();
   }
 }

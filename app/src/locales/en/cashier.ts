@@ -122,6 +122,8 @@ export const cashier = {
     close: 'Close and print',
     nothingCounted: 'Nothing was counted',
     nothingCountedHint: 'Close without checking any account?',
+    ofDay: 'Close of {{day}}',
+    ofShift: 'A shift of {{day}}',
     printAgain: 'Print again',
     reopens: 'This reopens {{day}} and undoes the count.',
     undoes: 'This undoes the count. It opens no closed day.',

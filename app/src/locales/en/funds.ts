@@ -1,6 +1,6 @@
 export const funds = {
   title: 'Fund accounts',
-  total: 'In these accounts',
+  totalShown: 'Total of those shown',
   add: 'Add a fund account',
   edit: 'Edit account',
   kind: 'Kind',
@@ -18,5 +18,6 @@ export const funds = {
   negative: 'Below zero',
   negativeHint:
     'More has left this account than came in. Look for a missing receipt, transfer or opening balance.',
+  ownerPutIn: 'Below zero: the Owner has put in more than they took out.',
   transfer: 'Transfer from here',
 };

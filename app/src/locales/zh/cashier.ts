@@ -113,6 +113,8 @@ export const cashier: Chinese['cashier'] = {
     close: '交账并打印',
     nothingCounted: '还没有清点',
     nothingCountedHint: '不核对任何账户就交账吗？',
+    ofDay: '{{day}} 日结',
+    ofShift: '{{day}} 交班',
     printAgain: '补打',
     reopens: '将撤销{{day}}的日结和这次清点。',
     undoes: '将撤销这次清点，已日结的日期不变。',

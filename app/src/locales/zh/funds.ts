@@ -2,7 +2,7 @@ import type {Chinese} from '../types';
 
 export const funds: Chinese['funds'] = {
   title: '资金账户',
-  total: '账户合计',
+  totalShown: '可见账户合计',
   add: '添加资金账户',
   edit: '编辑账户',
   kind: '类型',
@@ -20,5 +20,6 @@ export const funds: Chinese['funds'] = {
   negative: '余额为负',
   negativeHint:
     '这个账户的支出多于收入。请检查是否漏记了收款、转账或期初余额。',
+  ownerPutIn: '余额为负：老板垫付的多于收走的。',
   transfer: '从此账户转出',
 };

@@ -5,16 +5,20 @@ import {keysOf} from '../../../utils';
 import {Payments} from './lists/Payments';
 import {Receipts} from './lists/Receipts';
 import {Transfers} from './lists/Transfers';
+import {Settling} from './settlement/Settling';
+import {useCountForm} from './settlement/useClosing';
 
 export default function CashierScreen({
   route,
   navigation,
 }: RouteProps<'Cashier'>) {
   const {t} = useTranslation();
+  const countForm = useCountForm();
   const segments = {
     receipts: <Receipts />,
     payments: <Payments />,
     transfers: <Transfers />,
+    settlement: <Settling form={countForm} />,
   };
   const names = keysOf(segments);
   const shown =

@@ -1,6 +1,5 @@
 import type {CashCategory} from '@steelyard/ledger';
 import type {Correcting, Screens} from '../../../navigation/types';
-import {unbuilt} from '../../../navigation/unbuilt';
 
 export type CashierParams = {
   CashEntry: {id: string};
@@ -19,6 +18,7 @@ export type CashierParams = {
       } & Correcting)
     | undefined;
   TransferForm: ({fromAccountId?: string} & Correcting) | undefined;
+  Settlements: undefined;
   Settlement: {id: string};
 };
 
@@ -43,5 +43,14 @@ export const cashierScreens: Screens<CashierParams> = {
     needs: 'cash.keep',
     load: () => import('./TransferFormScreen'),
   },
-  Settlement: {path: 'settlements/:id', needs: 'cash.keep', load: unbuilt},
+  Settlements: {
+    path: 'settlements',
+    needs: 'cash.keep',
+    load: () => import('./settlement/SettlementsScreen'),
+  },
+  Settlement: {
+    path: 'settlements/:id',
+    needs: 'cash.keep',
+    load: () => import('./settlement/SettlementScreen'),
+  },
 };

@@ -1,5 +1,4 @@
 import type {Correcting, Screens} from '../../../navigation/types';
-import {unbuilt} from '../../../navigation/unbuilt';
 
 export type FundsParams = {
   FundAccounts: undefined;
@@ -11,16 +10,16 @@ export const fundsScreens: Screens<FundsParams> = {
   FundAccounts: {
     path: 'fund-accounts',
     needs: 'accounts.balances',
-    load: unbuilt,
+    load: () => import('./FundAccountsScreen'),
   },
   AccountStatement: {
     path: 'fund-accounts/:id',
     needs: 'accounts.balances',
-    load: unbuilt,
+    load: () => import('./AccountStatementScreen'),
   },
   FundAccountForm: {
     path: 'fund-account-form',
     needs: 'accounts.manage',
-    load: unbuilt,
+    load: () => import('./FundAccountFormScreen'),
   },
 };

@@ -1,17 +1,16 @@
-import type {CashCategory, CashKind, Contact} from '@steelyard/ledger';
+import type {CashCategory, CashKind} from '@steelyard/ledger';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   Amount,
-  Chip,
   Chips,
   Empty,
   Fact,
   FilterBar,
   List,
   Notice,
-  Picker,
+  PickerChip,
   RangeFilter,
 } from '../../../../components';
 import {useOpenedId} from '../../../../navigation';
@@ -25,37 +24,6 @@ const icons = {
   payment: 'cash-minus',
   transfer: 'bank-transfer',
 } as const;
-
-interface ContactFilterProps {
-  value: Contact | null;
-  onChange: (contact: Contact | null) => void;
-}
-
-function ContactFilter({value, onChange}: ContactFilterProps) {
-  const {t} = useTranslation();
-  const contacts = useContacts();
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        icon="account-search-outline"
-        label={value?.name ?? t('cashier.anyone')}
-        selected={Boolean(value)}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Picker
-          title={t('cashier.lookUp')}
-          items={contacts}
-          noneLabel={t('cashier.anyone')}
-          describe={({kind}) => ({value: t(`contactKinds.${kind}`)})}
-          onPick={onChange}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 /** Entries of one kind, to look up by day, contact and category. `children` stand above them. */
 export function EntryList({
@@ -73,13 +41,14 @@ export function EntryList({
   const [days, setDays] = useState<DayRange | undefined>(
     isTransfer ? {} : undefined,
   );
-  const [contact, setContact] = useState<Contact | null>(null);
+  const contacts = useContacts();
+  const [contactId, setContactId] = useState<string>();
   const [category, setCategory] = useState<CashCategory>();
   const range = days ?? {from: today, to: today};
   const entries = useRecords('cashEntry', {
     kind,
     category,
-    contactId: contact?.id,
+    contactId,
     from: range.from,
     // What is entered for the next day after the close is listed with today's.
     to: range.to === today ? undefined : range.to,
@@ -88,8 +57,8 @@ export function EntryList({
   const isWhole =
     items.length > 0 && !(hasMore || partial || loadingMore || error);
 
-  const lookUp = (picked: Contact | null) => {
-    setContact(picked);
+  const lookUp = (picked?: string) => {
+    setContactId(picked);
     setDays(picked ? (days ?? {}) : days);
   };
   const filters = (
@@ -101,7 +70,15 @@ export function EntryList({
       />
       {!isTransfer && (
         <>
-          <ContactFilter value={contact} onChange={lookUp} />
+          <PickerChip
+            title={t('cashier.lookUp')}
+            icon="account-search-outline"
+            noneLabel={t('cashier.anyone')}
+            items={contacts}
+            describe={contact => ({value: t(`contactKinds.${contact.kind}`)})}
+            value={contactId}
+            onChange={lookUp}
+          />
           <Chips<CashCategory | undefined>
             label={t('cashier.category')}
             options={[

@@ -1,0 +1,131 @@
+import type {Handover} from '@steelyard/ledger';
+import {useTranslation} from 'react-i18next';
+import {
+  Amount,
+  Button,
+  Card,
+  Fact,
+  Loaded,
+  Notice,
+  Text,
+} from '../../../../components';
+import type {RouteProps} from '../../../../navigation';
+import {
+  useRead,
+  useRecord,
+  useRecords,
+  useStall,
+  useToday,
+} from '../../../../store/hooks';
+import {useDates} from '../../../../utils';
+import {RecordScreen, useMayVoid} from '../../records/RecordScreen';
+import {useHandoverSheet, useSheets} from '../../sheets';
+import {differencesOf} from './counts';
+import {AccountCard, Difference, Voids} from './figures';
+
+/** Whether this settlement alone keeps the last closed day closed. */
+function useKeepsClosed(id: string): boolean {
+  const today = useToday();
+  const day = useStall().closedThrough ?? today;
+  const closes = useRecords('settlement', {from: day, to: day}).items.filter(
+    ({closesDay, voided}) => closesDay && !voided,
+  );
+  return closes.length === 1 && closes[0]?.id === id;
+}
+
+function Signed({handover}: {handover: Handover}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      {handover.lines.map(line => (
+        <AccountCard key={line.accountId} line={line}>
+          <Fact
+            strong
+            label={t('sheets.handover.counted')}
+            value={
+              line.countedCents === null ? (
+                t('sheets.handover.notCounted')
+              ) : (
+                <Amount cents={line.countedCents} />
+              )
+            }
+          />
+          {line.differenceCents !== 0 && (
+            <Difference large cents={line.differenceCents} />
+          )}
+        </AccountCard>
+      ))}
+      <Voids day={handover.day} voids={handover.voids} />
+    </>
+  );
+}
+
+export default function SettlementScreen({route}: RouteProps<'Settlement'>) {
+  const {t} = useTranslation();
+  const dates = useDates();
+  const sheets = useSheets();
+  const handoverSheet = useHandoverSheet();
+  const {id} = route.params;
+  const loaded = useRecord('settlement', id);
+  const {record} = loaded;
+  const handover = useRead('readHandover', {params: {id}});
+  const {data} = handover;
+  const keepsClosed = useKeepsClosed(id);
+  const mayVoid = useMayVoid(record);
+  return (
+    <RecordScreen
+      title={t('recordKinds.settlement')}
+      loaded={loaded}
+      actions={[
+        data && {
+          icon: 'share-variant-outline',
+          label: t('common.share'),
+          onPress: () => sheets.preview(handoverSheet(data)),
+        },
+      ]}
+      buttons={
+        data && (
+          <Button
+            grow
+            icon="printer-outline"
+            label={t('cashier.settlement.printAgain')}
+            onPress={() => sheets.print(handoverSheet(data, {reprint: true}))}
+          />
+        )
+      }
+      explainVoid={() => (
+        <Notice
+          message={t(
+            `cashier.settlement.${keepsClosed ? 'reopens' : 'undoes'}`,
+            {
+              day: record && dates.date(record.day),
+            },
+          )}
+        />
+      )}>
+      {({closesDay, day, lines}) => (
+        <>
+          <Card
+            title={t(`cashier.settlement.${closesDay ? 'ofDay' : 'ofShift'}`, {
+              day: dates.date(day),
+            })}>
+            {data && (
+              <Fact label={t('roles.cashier')} value={data.cashierName} />
+            )}
+            {differencesOf(lines).map(cents => (
+              <Difference key={cents} large cents={cents} />
+            ))}
+            {mayVoid && keepsClosed && (
+              <Text size="small" tone="muted">
+                {t('cashier.settlement.reopenHint')}
+              </Text>
+            )}
+          </Card>
+          <Loaded {...handover}>
+            {signed => <Signed handover={signed} />}
+          </Loaded>
+        </>
+      )}
+    </RecordScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Amount,
+  Badge,
+  Button,
+  Card,
+  Empty,
+  NoPermission,
+  Notice,
+  Screen,
+} from '../../../components';
+import {useCanOpen, type RouteProps} from '../../../navigation';
+import {useAccount} from '../../../store/hooks';
+import {Statement} from '../contacts/statement/Statement';
+import {SyncBadge} from '../sync';
+
+export default function AccountStatementScreen({
+  route,
+  navigation,
+}: RouteProps<'AccountStatement'>) {
+  const {t} = useTranslation();
+  const canOpen = useCanOpen();
+  const account = useAccount(route.params.id);
+  if (account?.balanceCents === undefined) {
+    return (
+      <Screen title={account?.name ?? t('terms.fundAccount')}>
+        {account ? (
+          <NoPermission />
+        ) : (
+          <Empty icon="bank-off-outline" title={t('errors.not_found')} />
+        )}
+      </Screen>
+    );
+  }
+  const {id, name, kind, active, balanceCents, sync} = account;
+  return (
+    <Statement
+      subject={{kind: 'fund', id, name}}
+      actions={[
+        canOpen('FundAccountForm') && {
+          icon: 'pencil-outline',
+          label: t('common.edit'),
+          onPress: () =>
+            navigation.navigate(
+              'FundAccountForm',
+              sync === 'refused' ? {correctId: id} : {id},
+            ),
+        },
+      ]}
+      footer={
+        <Button
+          icon="bank-transfer"
+          label={t('funds.transfer')}
+          onPress={() =>
+            navigation.navigate('TransferForm', {fromAccountId: id})
+          }
+        />
+      }>
+      <Card
+        title={t(`accountKinds.${kind}`)}
+        right={
+          <>
+            <SyncBadge sync={sync} />
+            {!active && <Badge label={t('funds.inactive')} />}
+          </>
+        }>
+        <Amount size="figure" cents={balanceCents} />
+        {balanceCents < 0 && (
+          <Notice
+            tone="warning"
+            message={t(
+              kind === 'owner' ? 'funds.ownerPutIn' : 'funds.negativeHint',
+            )}
+          />
+        )}
+      </Card>
+    </Statement>
+  );
+}

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Amount,
+  Card,
+  Fact,
+  Group,
+  RoundButton,
+  Screen,
+} from '../../../components';
+import {useCanOpen, type RouteProps} from '../../../navigation';
+import {useAccounts} from '../../../store/hooks';
+import {AccountRow} from './AccountRow';
+import {totalCents} from './accounts';
+
+export default function FundAccountsScreen({
+  navigation,
+}: RouteProps<'FundAccounts'>) {
+  const {t} = useTranslation();
+  const canOpen = useCanOpen();
+  const accounts = useAccounts();
+  const rows = (active: boolean) =>
+    accounts
+      .filter(account => account.active === active)
+      .map(account => <AccountRow key={account.id} account={account} />);
+  return (
+    <Screen
+      title={t('funds.title')}
+      floating={
+        canOpen('FundAccountForm') && (
+          <RoundButton
+            label={t('funds.add')}
+            onPress={() => navigation.navigate('FundAccountForm')}
+          />
+        )
+      }>
+      <Card>
+        <Fact
+          label={t(
+            canOpen('FundAccountForm') ? 'common.total' : 'funds.totalShown',
+          )}
+          value={<Amount size="figure" cents={totalCents(accounts)} />}
+        />
+      </Card>
+      <Group>{rows(true)}</Group>
+      <Group title={t('funds.inactive')}>{rows(false)}</Group>
+    </Screen>
+  );
+}
