@@ -1,5 +1,6 @@
 export {useConfirm} from '../context/ConfirmProvider';
 export {useToast} from '../context/ToastProvider';
+export * from './ActionTiles';
 export * from './buttons';
 export * from './Card';
 export * from './choices';
