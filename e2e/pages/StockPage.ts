@@ -46,13 +46,4 @@ export class StockPage {
     await this.app.fill({Note: note});
     await this.save(quantities);
   }
-
-  async transfer(
-    toStall: string,
-    quantities: Record<string, string>,
-  ): Promise<void> {
-    await this.open('Transfer');
-    await this.app.pick('To stall', toStall);
-    await this.save(quantities);
-  }
 }

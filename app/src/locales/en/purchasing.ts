@@ -14,7 +14,10 @@ export const purchasing = {
   label: 'Truckload label',
   labelExample: 'Such as the number plate',
   ownLabelHint: 'Optional. Freight and other costs can then be put on it.',
-  newTruckload: 'A new truckload',
+  newTruckload: {own: 'None, or a new one', consignment: 'A new truckload'},
+  askOwner: 'There are none yet. Ask an Owner to add one.',
+  owedAsSold:
+    'The consignor is owed as the goods sell. A price here is only a guide.',
   line: 'Line {{number}}',
   addLine: 'Add a line',
   removeLine: 'Remove line {{number}}',
@@ -36,19 +39,12 @@ export const purchasing = {
 
   truckloads: {
     title: 'Truckloads',
-    current: 'Current',
-    search: 'Search truckloads',
-    searchHint: 'Label or consignor',
     allConsignors: 'All consignors',
     none: 'No truckloads here',
     noneHint: 'A purchase with a truckload label makes one.',
-    arrived: 'Arrived: {{day}}',
-    noGoods: 'No goods came with it.',
     offline:
       'What is left is known on this device. The other figures come from the server, once it is reached.',
     ownGoods: 'These goods have joined the stall’s own stock.',
-    money: 'Money',
-    paid: 'Paid',
     purchases: 'Purchases',
     pay: 'Pay the consignor',
     addExpense: 'Add an expense',

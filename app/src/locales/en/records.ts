@@ -12,17 +12,14 @@ export const records = {
   notInBooks: 'This is not in the books. Pending sync says why.',
 
   writeOff: {
-    whose: 'Whose balance',
     owedToUs: 'Left owing to us',
     weOwe: 'Left for us to pay',
     loss: 'The stall goes without this, as a loss.',
     gain: 'The stall is let off this, as a gain.',
-    nothingLeft: 'Nothing is left to write off.',
     roundOffOnly:
       'You may only clear all that is left, up to {{limit}}. Anything else needs an Owner.',
     roundOff: 'Round-off',
     undone: 'Undone by voids',
-    tickets: 'Tickets that it cleared',
     voidHint: 'The amount is owed again.',
   },
   opening: {

@@ -10,6 +10,8 @@ export const stock = {
   inAll: '{{qty}} {{unit}} in all',
   perUnit: 'per {{unit}}',
   onHand: 'On hand',
+  ownAtCost: 'Own goods, at cost',
+  averageCost: 'Average cost',
   atCost: 'At cost',
 
   products: {
@@ -35,18 +37,14 @@ export const stock = {
     offline:
       'No connection. Only records that wait to be sent are up to date here.',
     correction: 'Stocktake, corrected for a late record',
-    reasons: {
-      purchase: 'Purchase',
-      sale: 'Sale',
-      transfer_in: 'Transfer in',
-      transfer_out: 'Transfer out',
-      stocktake: 'Stocktake',
-    },
+    sent: 'Transfer out',
+    taken: 'Transfer in',
+    allSources: 'All sources',
   },
 
   count: {
     counted: 'Counted',
-    countedOf: 'Counted: {{lot}}',
+    this: 'Count it',
     books: 'Books: {{qty}} {{unit}}',
     compared: 'Books {{expectedQty}}, counted {{countedQty}}',
     agrees: 'No difference',
@@ -70,7 +68,6 @@ export const stock = {
     toStall: 'To stall',
     fromStall: 'From stall',
     send: 'Send',
-    sendOf: 'Send: {{lot}}',
     nothing: 'Enter how much of each lot to send.',
     filled_one: '{{count}} lot to send',
     filled_other: '{{count}} lots to send',
@@ -83,6 +80,8 @@ export const stock = {
     noStock: 'Nothing is on hand to send',
     voidHint: 'The goods go back, in both stalls.',
   },
+  showAll: 'Show all lots',
+  showMore: 'Show more',
   onlyFilled: 'Show only these',
   tooManyLots: 'One record holds {{most}} lots at most.',
 };

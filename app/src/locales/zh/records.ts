@@ -14,17 +14,14 @@ export const records: Chinese['records'] = {
   notInBooks: '这笔记录没有入账，原因见“待同步”。',
 
   writeOff: {
-    whose: '核销对象',
     owedToUs: '对方还欠',
     weOwe: '我们还欠',
     loss: '这笔钱不再收取，记为档口的损失。',
     gain: '这笔钱不再支付，记为档口的收益。',
-    nothingLeft: '没有可核销的余款。',
     roundOffOnly:
       '你只能把 {{limit}} 以内的尾数一次抹清，其他核销需要老板操作。',
     roundOff: '抹零',
     undone: '因作废而撤销',
-    tickets: '核销的销售单',
     voidHint: '这笔欠款将恢复。',
   },
   opening: {

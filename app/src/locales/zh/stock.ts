@@ -11,6 +11,8 @@ export const stock: Chinese['stock'] = {
   inAll: '共 {{qty}} {{unit}}',
   perUnit: '元/{{unit}}',
   onHand: '现有库存',
+  ownAtCost: '自营库存成本',
+  averageCost: '平均成本',
   atCost: '成本金额',
 
   products: {
@@ -33,18 +35,14 @@ export const stock: Chinese['stock'] = {
     noneHint: '进货、销售、调拨和盘点都会显示在这里。',
     offline: '没有网络，这里只有待同步的记录是最新的。',
     correction: '盘点（因补录而更正）',
-    reasons: {
-      purchase: '进货',
-      sale: '销售',
-      transfer_in: '调入',
-      transfer_out: '调出',
-      stocktake: '盘点',
-    },
+    sent: '调出',
+    taken: '调入',
+    allSources: '全部来源',
   },
 
   count: {
     counted: '实盘',
-    countedOf: '实盘：{{lot}}',
+    this: '盘点此货',
     books: '账面 {{qty}} {{unit}}',
     compared: '账面 {{expectedQty}}，实盘 {{countedQty}}',
     agrees: '没有差异',
@@ -65,7 +63,6 @@ export const stock: Chinese['stock'] = {
     toStall: '调入档口',
     fromStall: '调出档口',
     send: '调出',
-    sendOf: '调出：{{lot}}',
     nothing: '请填写每项要调出的数量。',
     filled_other: '调出 {{count}} 项',
     tooMuch: '库存只有 {{qty}}。',
@@ -75,6 +72,8 @@ export const stock: Chinese['stock'] = {
     noStock: '没有可调出的库存',
     voidHint: '两个档口的库存都会恢复。',
   },
+  showAll: '显示全部',
+  showMore: '显示更多',
   onlyFilled: '只看已填',
   tooManyLots: '一张单最多 {{most}} 项。',
 };

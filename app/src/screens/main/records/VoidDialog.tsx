@@ -6,6 +6,7 @@ import * as z from 'zod';
 import {
   ChoiceField,
   FormDialog,
+  Text,
   TextField,
   useEntryForm,
   useToast,
@@ -27,6 +28,8 @@ export interface VoidAnswer {
 
 export interface VoidOptions {
   /** Says what the void will do. */
+  voidHint?: string;
+  /** The same, where it takes more than a sentence. */
   explainVoid?: (isSlip: boolean) => ReactNode;
   /** Other records that go with it, for the same reason. */
   alsoVoid?: readonly LocalRecord[];
@@ -42,6 +45,7 @@ interface Props extends VoidOptions {
 
 export function VoidDialog({
   record,
+  voidHint,
   explainVoid,
   alsoVoid = [],
   onVoid,
@@ -101,6 +105,7 @@ export function VoidDialog({
           }))}
         />
       )}
+      {voidHint !== undefined && <Text tone="muted">{voidHint}</Text>}
       {explainVoid?.(how === 'slip')}
       {how !== 'slip' && <ClosedDayNotice />}
     </FormDialog>

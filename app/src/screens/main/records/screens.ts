@@ -1,5 +1,4 @@
 import type {Correcting, Screens} from '../../../navigation/types';
-import {unbuilt} from '../../../navigation/unbuilt';
 
 export type RecordsParams = {
   WriteOff: {id: string};
@@ -18,13 +17,29 @@ export type RecordsParams = {
 };
 
 export const recordsScreens: Screens<RecordsParams> = {
-  WriteOff: {path: 'write-offs/:id', needs: 'cash.keep', load: unbuilt},
-  WriteOffForm: {path: 'write-off-form', needs: 'cash.keep', load: unbuilt},
-  Opening: {path: 'openings/:id', needs: 'books.manage', load: unbuilt},
-  OpeningForm: {path: 'opening-form', needs: 'books.manage', load: unbuilt},
+  WriteOff: {
+    path: 'write-offs/:id',
+    needs: 'cash.keep',
+    load: () => import('./WriteOffScreen'),
+  },
+  WriteOffForm: {
+    path: 'write-off-form',
+    needs: 'cash.keep',
+    load: () => import('./WriteOffFormScreen'),
+  },
+  Opening: {
+    path: 'openings/:id',
+    needs: 'books.manage',
+    load: () => import('./OpeningScreen'),
+  },
+  OpeningForm: {
+    path: 'opening-form',
+    needs: 'books.manage',
+    load: () => import('./OpeningFormScreen'),
+  },
   CommissionChange: {
     path: 'commission-changes/:id',
     needs: 'books.manage',
-    load: unbuilt,
+    load: () => import('./CommissionChangeScreen'),
   },
 };

@@ -1,6 +1,5 @@
 import type {Purchase} from '@steelyard/ledger';
 import type {Correcting, Screens} from '../../../../navigation/types';
-import {unbuilt} from '../../../../navigation/unbuilt';
 
 export type PurchasingParams = {
   Purchase: {id: string};
@@ -14,9 +13,21 @@ export type PurchasingParams = {
 const needs = 'stock.keep';
 
 export const purchasingScreens: Screens<PurchasingParams> = {
-  Purchase: {path: 'purchases/:id', needs, load: unbuilt},
-  PurchaseForm: {path: 'purchase-form', needs, load: unbuilt},
-  PurchaseLookup: {path: 'purchases', needs, load: unbuilt},
-  Truckload: {path: 'truckloads/:id', load: unbuilt},
-  Truckloads: {path: 'truckloads', load: unbuilt},
+  Purchase: {
+    path: 'purchases/:id',
+    needs,
+    load: () => import('./PurchaseScreen'),
+  },
+  PurchaseForm: {
+    path: 'purchase-form',
+    needs,
+    load: () => import('./PurchaseFormScreen'),
+  },
+  PurchaseLookup: {
+    path: 'purchases',
+    needs,
+    load: () => import('./PurchaseLookupScreen'),
+  },
+  Truckload: {path: 'truckloads/:id', load: () => import('./TruckloadScreen')},
+  Truckloads: {path: 'truckloads', load: () => import('./TruckloadsScreen')},
 };

@@ -67,7 +67,8 @@ export function ProductFields({
         name="unit"
         label={t('terms.unit')}
         hint={t('reasons.unit_fixed')}
-        options={[...(hasMoved ? [unit] : offered)].map(value => ({
+        disabled={hasMoved}
+        options={[...offered].map(value => ({
           value,
           label: t(`units.${value}`),
         }))}

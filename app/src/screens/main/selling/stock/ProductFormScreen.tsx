@@ -8,9 +8,8 @@ import {
   FormScreen,
   Notice,
   Screen,
-  useToast,
 } from '../../../../components';
-import {useNav, type RouteProps} from '../../../../navigation';
+import type {RouteProps} from '../../../../navigation';
 import {
   ApiError,
   useCall,
@@ -18,37 +17,15 @@ import {
   useRefused,
   useSave,
 } from '../../../../store/hooks';
-import {useTask} from '../../../../utils';
+import {useArchive} from '../../contacts/useArchive';
 import {useOpeningOffer} from '../../records/useOpeningOffer';
 import {SyncMark} from '../../sync';
 import {ProductFields, useProductForm} from './ProductFields';
 import type {ProductFormParams} from './screens';
 
-function Archiving({product: {id, name, archived}}: {product: Product}) {
-  const {t} = useTranslation();
-  const navigation = useNav();
-  const call = useCall();
-  const toast = useToast();
-  const {run, busy, error} = useTask(async () => {
-    await call('updateProduct', {params: {id}, body: {archived: !archived}});
-    toast(
-      t(archived ? 'contacts.wasRestored' : 'contacts.wasArchived', {name}),
-    );
-    navigation.goBack();
-  });
-  return (
-    <>
-      <Button
-        kind="outline"
-        icon={archived ? 'archive-arrow-up-outline' : 'archive-outline'}
-        label={t(archived ? 'common.restore' : 'common.archive')}
-        busy={busy}
-        onPress={run}
-      />
-      <ErrorNotice error={error} />
-    </>
-  );
-}
+const Archiving = (product: Product) => (
+  <Button kind="outline" {...useArchive(product, 'updateProduct')} />
+);
 
 function ProductForm({id, name = '', correctId}: ProductFormParams) {
   const {t} = useTranslation();
@@ -79,7 +56,7 @@ function ProductForm({id, name = '', correctId}: ProductFormParams) {
         </Card>
       </SyncMark>
       {opening.row}
-      {existing && <Archiving product={existing} />}
+      {existing && <Archiving {...existing} />}
     </FormScreen>
   );
 }

@@ -95,7 +95,7 @@ export default function ProductsScreen() {
         renderItem={product => <ProductRow product={product} />}
         empty={
           <Empty
-            icon="carrot"
+            icon="food-apple-outline"
             title={t(products[0] ? 'stock.noMatch' : 'stock.products.none')}
             message={archived ? undefined : t('stock.products.noneHint')}
           />

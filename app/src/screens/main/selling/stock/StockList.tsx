@@ -36,7 +36,7 @@ const StockRow = memo((lot: LotRow) => {
     <SyncMark sync={useProduct(productId)?.sync}>
       <ListRow
         title={lot.name}
-        subtitle={[useSource(truckloadId)].flat().join(' · ')}
+        subtitle={useSource(truckloadId).join(' · ')}
         onPress={useCanOpen()('StockLog') ? openLog : undefined}
         right={
           <>
@@ -135,7 +135,7 @@ export function StockList(screen: Pick<ScreenProps, 'title' | 'footer'>) {
             <Empty icon="magnify" title={t('stock.noMatch')} />
           ) : (
             <Empty
-              icon="carrot"
+              icon="food-apple-outline"
               title={t('stock.products.none')}
               message={t('stock.noneHint')}
               action={

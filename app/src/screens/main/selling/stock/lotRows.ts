@@ -7,6 +7,7 @@ import {
   type Product,
   type Unit,
 } from '@steelyard/ledger';
+import type {LotFilter} from './screens';
 
 /** Flat, so that a row is redrawn only when one of its own figures changes. */
 export interface LotRow extends Pick<
@@ -23,6 +24,12 @@ export interface LotRow extends Pick<
 export const isStocked = ({qty}: {qty: string}): boolean => qty !== '0';
 export const isBelowZero = ({qty}: {qty: string}): boolean =>
   qty.startsWith('-');
+
+export const isOfLot =
+  ({productId, truckloadId}: LotFilter) =>
+  (lot: Pick<Lot, 'productId' | 'truckloadId'>): boolean =>
+    (!productId || lot.productId === productId) &&
+    (!truckloadId || lot.truckloadId === truckloadId);
 
 /** Every lot in the products' order, own goods first. A product in use has an own lot before it has moved. */
 export function lotRowsOf(

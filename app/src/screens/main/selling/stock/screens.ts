@@ -1,5 +1,4 @@
 import type {Correcting, Screens} from '../../../../navigation/types';
-import {unbuilt} from '../../../../navigation/unbuilt';
 
 export type ProductFormParams = {id?: string; name?: string} & Correcting;
 
@@ -30,10 +29,30 @@ export const stockScreens: Screens<StockParams> = {
     needs: 'products.write',
     load: () => import('./ProductFormScreen'),
   },
-  StockLog: {path: 'stock-log', needs, load: unbuilt},
-  Stocktake: {path: 'stocktakes/:id', needs, load: unbuilt},
-  StocktakeForm: {path: 'stocktake-form', needs, load: unbuilt},
-  Stocktakes: {path: 'stocktakes', needs, load: unbuilt},
-  StockTransfer: {path: 'stock-transfers/:id', needs, load: unbuilt},
-  StockTransferForm: {path: 'stock-transfer-form', needs, load: unbuilt},
+  StockLog: {path: 'stock-log', needs, load: () => import('./StockLogScreen')},
+  Stocktake: {
+    path: 'stocktakes/:id',
+    needs,
+    load: () => import('./StocktakeScreen'),
+  },
+  StocktakeForm: {
+    path: 'stocktake-form',
+    needs,
+    load: () => import('./StocktakeFormScreen'),
+  },
+  Stocktakes: {
+    path: 'stocktakes',
+    needs,
+    load: () => import('./StocktakesScreen'),
+  },
+  StockTransfer: {
+    path: 'stock-transfers/:id',
+    needs,
+    load: () => import('./StockTransferScreen'),
+  },
+  StockTransferForm: {
+    path: 'stock-transfer-form',
+    needs,
+    load: () => import('./StockTransferFormScreen'),
+  },
 };

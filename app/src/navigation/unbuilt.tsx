@@ -1,5 +1,0 @@
-import {Screen} from '../components';
-
-export const unbuilt = async () => ({
-  default: ({route}: {route: {name: string}}) => <Screen title={route.name} />,
-});
