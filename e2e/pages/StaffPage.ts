@@ -5,7 +5,7 @@ export class StaffPage {
   constructor(private readonly app: App) {}
 
   async open(): Promise<void> {
-    await this.app.page.goto('/me/staff');
+    await this.app.openTab('Contacts', 'Staff');
   }
 
   role(name: string) {

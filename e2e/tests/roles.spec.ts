@@ -7,6 +7,30 @@ import {expect, test} from '../support/fixtures';
 const storedIn = async (page: Page) =>
   JSON.stringify(await page.context().storageState({indexedDB: true}));
 
+test('check 9: a user with only the sales role sees no Cashier tab and no reports', async ({
+  member,
+}) => {
+  const clerk = await member('sales');
+  await expect(clerk.tabs).toHaveText([/Home/, /Contacts/, /Selling/, /Me/]);
+
+  await clerk.openTab('Me');
+  await expect(clerk.page).toHaveURL(/\/me$/);
+  await expect(clerk.text(/reports|profit|daily sales|activity/i)).toHaveCount(
+    0,
+  );
+
+  await clerk.openTab('Contacts');
+  await expect(clerk.screen.getByRole('tab')).toHaveText([
+    'Customers',
+    'Consignors',
+    'Suppliers',
+  ]);
+  for (const path of ['/cashier', '/me/activity']) {
+    await clerk.page.goto(path);
+    await expect(clerk.text('No permission')).toBeVisible();
+  }
+});
+
 test('what a role showed leaves the device with the role, and the rest on removal', async ({
   stall,
   member,
