@@ -92,6 +92,7 @@ export function Picker<Item extends Pickable>({
           onChange={typed => {
             setQuery(typed);
             setCursor(0);
+            list.current?.scrollToOffset({offset: 0, animated: false});
           }}
           autoFocus={hasKeyboard}
           submitBehavior="submit"
@@ -104,7 +105,10 @@ export function Picker<Item extends Pickable>({
         contentContainerStyle={null}
         ref={list}
         data={rows}
-        keyExtractor={item => item?.id ?? 'none'}
+        initialNumToRender={8}
+        windowSize={2}
+        // By place, so that a keystroke refills the rows that are there and mounts none.
+        keyExtractor={(_, index) => String(index)}
         ItemSeparatorComponent={Divider}
         onScrollToIndexFailed={({index, averageItemLength}) =>
           list.current?.scrollToOffset({offset: index * averageItemLength})

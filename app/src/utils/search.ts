@@ -67,11 +67,50 @@ function spells(
 export const plain = (text: string) =>
   text.normalize('NFKC').toLowerCase().replace(/[\s-]/g, '');
 
+const unspelt: Speller = () => [];
+
+interface Indexed {
+  spell: Speller;
+  name: string;
+  phone: string;
+  /** Each character with which a query that finds the name can begin. */
+  initials: string;
+}
+
+const index = new WeakMap<Searchable, Indexed>();
+
+function indexed(item: Searchable, spell: Speller): Indexed {
+  let entry = index.get(item);
+  if (entry?.spell !== spell) {
+    const name = plain(item.name);
+    const spellings = name.split('').flatMap(spell);
+    const initials = name + spellings.map(spelling => spelling[0]).join('');
+    entry = {spell, name, initials, phone: plain(item.phone ?? '')};
+    index.set(item, entry);
+  }
+  return entry;
+}
+
+const indexedPerSlice = 200;
+
+/** Indexes in short slices, so that the first keystroke finds it done. Gives what stops it. */
+function indexAhead(items: readonly Searchable[], spell: Speller): () => void {
+  const slice = (from: number) => {
+    const to = from + indexedPerSlice;
+    items.slice(from, to).forEach(item => indexed(item, spell));
+    if (to < items.length) {
+      timer = setTimeout(() => slice(to), 0);
+    }
+  };
+  let timer = setTimeout(() => slice(0), 0);
+  return () => clearTimeout(timer);
+}
+
 /** Keeps what matches by name, phone or pinyin ("bc" and "baic" find 白菜). Names that begin so come first. */
 export function search<Item extends Searchable>(
   items: readonly Item[],
   typed: string,
-  spell: Speller = () => [],
+  spell = unspelt,
 ): readonly Item[] {
   const query = plain(typed);
   if (!query) {
@@ -80,13 +119,15 @@ export function search<Item extends Searchable>(
   const beginning: Item[] = [];
   const within: Item[] = [];
   for (const item of items) {
-    const name = plain(item.name);
-    const at = name
-      .split('')
-      .findIndex((_, start) => spells(query, name, start, spell));
+    const {name, phone, initials} = indexed(item, spell);
+    const at = initials.includes(query.charAt(0))
+      ? name
+          .split('')
+          .findIndex((_, start) => spells(query, name, start, spell))
+      : -1;
     if (at === 0) {
       beginning.push(item);
-    } else if (at > 0 || (item.phone && plain(item.phone).includes(query))) {
+    } else if (at > 0 || phone.includes(query)) {
       within.push(item);
     }
   }
@@ -107,6 +148,7 @@ export function useSearch<Item extends Searchable>(
       );
     }
   }, [spell, query]);
+  useEffect(() => spell && indexAhead(items, spell), [items, spell]);
   return useMemo(() => search(items, query, spell), [items, query, spell]);
 }
 

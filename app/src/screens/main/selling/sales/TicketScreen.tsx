@@ -44,6 +44,10 @@ export default function TicketScreen({
       },
   ].filter(button => button !== false);
 
+  const explainVoid = (isSlip: boolean) =>
+    ticket && <VoidOutcome ticket={ticket} isSlip={isSlip} />;
+  const explainRewrite = () => <Notice message={t('sales.rewrite.notYet')} />;
+
   return (
     <RecordScreen
       title={ticket ? ticketName(ticket, t) : t('terms.ticket')}
@@ -55,9 +59,7 @@ export default function TicketScreen({
           onPress: () => sheets.print(ticketSheet(ticket, {reprint: true})),
         },
       ]}
-      explainVoid={isSlip =>
-        ticket && <VoidOutcome ticket={ticket} isSlip={isSlip} />
-      }
+      explainVoid={explainVoid}
       buttons={
         buttons.length > 0 &&
         buttons.map(button => <Button key={button.label} grow {...button} />)
@@ -69,7 +71,7 @@ export default function TicketScreen({
             <VoidDialog
               record={shown}
               saveLabel={t('sales.rewrite.open')}
-              explainVoid={() => <Notice message={t('sales.rewrite.notYet')} />}
+              explainVoid={explainRewrite}
               onVoid={({reason, occurredAt}) =>
                 navigation.navigate('TicketEditor', {
                   rewriteId: id,

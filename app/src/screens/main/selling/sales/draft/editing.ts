@@ -188,7 +188,10 @@ export function edited(state: Editing, edit: Edit): Editing {
   const {draft, place} = state;
   switch (edit.type) {
     case 'begin':
-      return {...editingOf(edit.draft), saved: edit.saved ?? null};
+      // A second tap on Save may be answered after the next ticket has been begun.
+      return edit.saved && edit.saved.id !== draft.id
+        ? state
+        : {...editingOf(edit.draft), saved: edit.saved ?? null};
     case 'set':
       return editingOf(tidied({...draft, ...edit.values}));
     case 'customer': {

@@ -1,4 +1,4 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -8,13 +8,18 @@ import {
   Text,
   Touchable,
 } from '../../../../../components';
-import {useContact, useContacts} from '../../../../../store/hooks';
+import {useContact, useLookup} from '../../../../../store/hooks';
 import {space, themedStyles} from '../../../../../theme';
 import {ContactDialog} from '../../../contacts/ContactDialog';
 import {useCanAddContact} from '../../../contacts/rights';
 import {useShortcuts} from '../useShortcuts';
 import {debtText, useBuyerName} from '../words';
-import {RecentCustomers} from './RecentCustomers';
+import {
+  RecentCustomers,
+  useCustomersNow,
+  useRecentCustomers,
+} from './RecentCustomers';
+import {useHeldStill} from './useHeldStill';
 
 interface Picking {
   onPick: (customerId: string | null) => void;
@@ -36,11 +41,11 @@ function CustomerPicker({
 }: Picking & {onAdd: (name: string) => void; onClose: () => void}) {
   const {t} = useTranslation();
   const mayAdd = useCanAddContact()('customer');
-  const all = useContacts('customer');
+  const customers = useHeldStill(useLookup('contacts').size, useCustomersNow());
   return (
     <Picker
       title={t('contactKinds.customer')}
-      items={useMemo(() => all.filter(({archived}) => !archived), [all])}
+      items={customers}
       noneLabel={t('terms.walkIn')}
       describe={({balanceCents}) => ({
         right: balanceCents ? <Debt balanceCents={balanceCents} /> : null,
@@ -73,7 +78,7 @@ function Bar({draftId, ticketEmpty, customerId, onPick}: Props) {
   useShortcuts({F2: () => setPicking(true)});
   const recent = (
     <RecentCustomers
-      key={draftId}
+      recent={useRecentCustomers(draftId)}
       spread={ticketEmpty}
       {...{customerId, onPick}}
     />

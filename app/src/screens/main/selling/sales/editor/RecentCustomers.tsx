@@ -1,32 +1,40 @@
-import {useState} from 'react';
+import type {Contact} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip, FilterBar, Text, Touchable} from '../../../../../components';
 import {useCurrent} from '../../../../../store/hooks';
 import {radius, space, themedStyles} from '../../../../../theme';
 import {recentFirst} from '../../../../../utils';
+import {useHeldStill} from './useHeldStill';
 
 const mostRecent = 6;
 
+export function useCustomersNow(): () => Contact[] {
+  const read = useCurrent();
+  return () =>
+    [...read('contacts').values()].filter(
+      ({kind, archived}) => kind === 'customer' && !archived,
+    );
+}
+
+export function useRecentCustomers(draftId: string): Contact[] {
+  const customersNow = useCustomersNow();
+  return useHeldStill(draftId, () =>
+    recentFirst(customersNow()).slice(0, mostRecent),
+  );
+}
+
 interface Props {
+  recent: Contact[];
   /** As large buttons, while the ticket is empty and leaves room for them. */
   spread: boolean;
   customerId: string | null;
   onPick: (customerId: string) => void;
 }
 
-export function RecentCustomers({spread, customerId, onPick}: Props) {
+export function RecentCustomers({recent, spread, customerId, onPick}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const read = useCurrent();
-  // Read once, so that another clerk's sale moves no name under a thumb.
-  const [recent] = useState(() =>
-    recentFirst(
-      [...read('contacts').values()].filter(
-        ({kind, archived}) => kind === 'customer' && !archived,
-      ),
-    ).slice(0, mostRecent),
-  );
   if (recent.length === 0) {
     return null;
   }

@@ -1,5 +1,5 @@
 import type {TicketRequest} from '@steelyard/ledger';
-import {useEffect, useRef, type Dispatch} from 'react';
+import {useEffect, useRef, useState, type Dispatch} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm, useDiscardGuard, useToast} from '../../../../../components';
 import {useNav} from '../../../../../navigation';
@@ -10,7 +10,6 @@ import {
   useRefused,
   useSave,
 } from '../../../../../store/hooks';
-import {useTask} from '../../../../../utils';
 import {useMayVoid} from '../../../records/RecordScreen';
 import {checkDraft} from '../draft/check';
 import {emptyDraft, isUntouched, type TicketDraft} from '../draft/draft';
@@ -25,19 +24,21 @@ export interface Keeping {
 
 const isBegun = (draft: TicketDraft) => !draft.lines.every(isUntouched);
 
-/** Stores the ticket as it is typed, so that neither Back nor a flat battery loses it. */
-function useKept(draft: TicketDraft, {first, keep, drop}: Keeping) {
+/** Stores the ticket as it is typed, so that neither Back nor a flat battery loses it. Gives whether that works. */
+function useKept(draft: TicketDraft, {first, keep, drop}: Keeping): boolean {
   const last = useRef(first);
+  const [unkeptId, setUnkeptId] = useState<string>();
   useEffect(() => {
     const before = last.current;
     last.current = draft;
-    // A storage that fails is reported by Save and Put aside, which try it again.
+    const failed = () => setUnkeptId(draft.id);
     if (draft !== before && isBegun(draft)) {
-      keep(draft.id, draft).catch(() => {});
+      keep(draft.id, draft).catch(failed);
     } else if (draft !== before && draft.id === before.id && isBegun(before)) {
-      drop(draft.id).catch(() => {});
+      drop(draft.id).catch(failed);
     }
   }, [draft, keep, drop]);
+  return unkeptId !== draft.id;
 }
 
 function usePosting({rewrite}: TicketDraft) {
@@ -73,9 +74,9 @@ export function useFinishing(
   const post = usePosting(draft);
   const {difference, beforeSave} = useDifference(draft);
   const refusal = useRefused('ticket', draft.id)?.error;
-  useKept(draft, keeping);
   // A refused ticket lives in the queue, so its correction is kept nowhere until Save.
-  useDiscardGuard(refusal !== undefined && draft !== keeping.first);
+  const kept = useKept(draft, keeping) && !refusal;
+  useDiscardGuard(!kept && draft !== keeping.first);
 
   const beginNext = (saved?: JustSaved) =>
     edit({type: 'begin', draft: emptyDraft(newId()), saved});
@@ -112,9 +113,12 @@ export function useFinishing(
     }
   }
 
-  const {run, error} = useTask((end: () => Promise<unknown>) => end());
+  // A second tap is the same record, so nothing needs to be drawn as busy meanwhile.
+  const [failure, setFailure] = useState<{of: TicketDraft; error: unknown}>();
+  const run = (end: () => Promise<unknown>) =>
+    end().catch(error => setFailure({of: draft, error}));
   return {
-    error: error ?? refusal,
+    error: failure?.of === draft ? failure.error : refusal,
     difference,
     beforeSave,
     correcting: refusal !== undefined,

@@ -1,9 +1,9 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useLanguage} from '../../../../../locales';
 import {useHeldRecords, useLookup} from '../../../../../store/hooks';
 import {arrange, tilesOf, type Tile} from '../draft/tiles';
+import {useHeldStill} from './useHeldStill';
 
-/** Stock is live, but the order is fixed for each ticket, so that another clerk's sale moves nothing under a thumb. */
 export function useTiles(draftId: string): Tile[] {
   const products = useLookup('products');
   const lots = useLookup('lots');
@@ -15,20 +15,13 @@ export function useTiles(draftId: string): Tile[] {
     [products, lots, truckloads],
   );
 
-  // Deferred, so that Save doesn't wait for the sorting.
-  const turn = useDeferredValue(draftId);
-  const arranged = (earlier?: string[]) => ({
-    turn,
-    ids: arrange(tiles, tickets, new Intl.Collator(language).compare, earlier),
-  });
-  const [order, setOrder] = useState(arranged);
-  if (order.turn !== turn) {
-    setOrder(arranged(order.ids));
-  }
+  const order = useHeldStill<string[]>(draftId, earlier =>
+    arrange(tiles, tickets, new Intl.Collator(language).compare, earlier),
+  );
 
   return useMemo(
     () =>
-      [...new Set([...order.ids, ...tiles.keys()])].flatMap(
+      [...new Set([...order, ...tiles.keys()])].flatMap(
         id => tiles.get(id) ?? [],
       ),
     [order, tiles],

@@ -1,0 +1,17 @@
+import {useDeferredValue, useState} from 'react';
+
+/**
+ * An order that is worked out once for each occasion, such as a ticket, so that another
+ * clerk's sale moves nothing under a thumb. It is deferred, so Save doesn't wait for it.
+ */
+export function useHeldStill<Order>(
+  occasion: string | number,
+  workOut: (earlier?: Order) => Order,
+): Order {
+  const turn = useDeferredValue(occasion);
+  const [held, setHeld] = useState(() => ({turn, order: workOut()}));
+  if (held.turn !== turn) {
+    setHeld({turn, order: workOut(held.order)});
+  }
+  return held.order;
+}
