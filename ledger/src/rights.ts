@@ -46,3 +46,10 @@ export function mayVoid({userId, roles}: Viewer, record: Voidable): boolean {
       return record.recordKind !== 'settlement';
   }
 }
+
+/** The void of a count or an opening takes that record's moment and day. */
+export const alwaysAtOwnMoment: RecordKind[] = [
+  'stocktake',
+  'settlement',
+  'opening',
+];

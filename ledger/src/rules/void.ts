@@ -11,7 +11,7 @@ import type {VoidTarget} from '../books/state';
 import {amountOf} from '../books/notices';
 import {reverseMove, reversePosting} from '../effects';
 import {forbidden, Refusal} from '../refusal';
-import {mayVoid, writePermission} from '../rights';
+import {alwaysAtOwnMoment, mayVoid, writePermission} from '../rights';
 import {can} from '../roles';
 import {voidItem} from './voidDebts';
 
@@ -35,8 +35,6 @@ function checkedTarget(context: Context, kind: RecordKind): VoidTarget {
   }
   return target;
 }
-
-const alwaysAtOwnMoment: RecordKind[] = ['stocktake', 'settlement', 'opening'];
 
 /** A slip of the pen is a void at its record's own moment: nothing went back. */
 function beginVoid(context: Context, request: VoidRequest, record: AnyRecord) {
