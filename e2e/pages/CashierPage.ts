@@ -79,7 +79,7 @@ export class CashierPage {
 
   /** An account's row, on Transfers or in Fund accounts. */
   account(name: string): Locator {
-    return this.app.row(RegExp(`^${name} (Cash|Bank|Mobile wallet|Owner) `));
+    return this.app.row(RegExp(`^${name} [^→]*$`));
   }
 
   toggle(name: string | RegExp): Locator {

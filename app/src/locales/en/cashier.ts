@@ -98,7 +98,8 @@ export const cashier = {
   },
 
   settlement: {
-    cashier: 'Cashier: {{name}}',
+    myself: 'Cashier: me',
+    history: 'History',
     past: 'Past settlements',
     none: 'No settlements yet',
     noneHint: 'Each close is kept here, to be opened and printed again.',
@@ -118,7 +119,7 @@ export const cashier = {
     short: 'Short by {{amount}}',
     even: 'No difference',
     shiftOnly: 'Close only this shift',
-    shiftOnlyHint: 'Others go on trading, and the day stays open.',
+    shiftOnlyHint: 'The day stays open for the others.',
     close: 'Close and print',
     nothingCounted: 'Nothing was counted',
     nothingCountedHint: 'Close without checking any account?',

@@ -93,7 +93,8 @@ export const cashier: Chinese['cashier'] = {
   },
 
   settlement: {
-    cashier: '收银员：{{name}}',
+    myself: '收银员：我',
+    history: '交账记录',
     past: '交账记录',
     none: '还没有交账记录',
     noneHint: '每次交账都留在这里，可以查看和补打。',

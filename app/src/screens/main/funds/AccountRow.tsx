@@ -16,10 +16,11 @@ export function AccountRow({account}: {account: Local<FundAccount>}) {
   const navigation = useNav();
   const openedId = useOpenedId();
   const {id, name, kind, balanceCents} = account;
+  const kindName = t(`accountKinds.${kind}`);
   const named = {
     icon: icons[kind],
     title: name,
-    subtitle: t(`accountKinds.${kind}`),
+    subtitle: kindName === name ? null : kindName,
   };
   return (
     <SyncMark sync={account.sync}>

@@ -57,7 +57,7 @@ export default function AccountStatementScreen({
         />
       }>
       <Card
-        title={t(`accountKinds.${kind}`)}
+        title={t('common.balance')}
         right={
           <>
             <SyncBadge sync={sync} />

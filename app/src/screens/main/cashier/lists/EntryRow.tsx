@@ -53,18 +53,17 @@ export const EntryRow = memo(
       entry.occurredAt,
     );
     const party = contact?.name ?? (category === 'ticket' && t('terms.walkIn'));
-    const [title = '', ...details] = [
+    const [title = accounts, ...details] = [
       party,
       kind !== 'transfer' && t(`cashCategories.${category}`),
       truckload?.label,
-      accounts,
-      when,
     ].flatMap(part => part || []);
+    const about = [...details, entry.note].filter(Boolean).join(' · ');
     return (
       <SyncMark sync={entry.sync}>
         <ListRow
           title={title}
-          subtitle={details.join(' · ')}
+          subtitle={kind === 'transfer' ? when : `${when} · ${accounts}`}
           struck={Boolean(voided)}
           selected={selected}
           onPress={() => navigation.navigate('CashEntry', {id})}
@@ -82,9 +81,9 @@ export const EntryRow = memo(
               )}
             </>
           }>
-          {entry.note ? (
+          {about ? (
             <Text size="small" tone="muted" numberOfLines={1}>
-              {entry.note}
+              {about}
             </Text>
           ) : null}
         </ListRow>

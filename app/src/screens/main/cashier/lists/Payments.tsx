@@ -1,8 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {Button, RoundButton, Row, Screen} from '../../../../components';
+import {ActionTiles, Card, RoundButton, Screen} from '../../../../components';
 import {useNav} from '../../../../navigation';
-import {categoriesOf} from '../entries';
+import {keysOf} from '../../../../utils';
 import {EntryList} from './EntryList';
+
+const icons = {
+  daily: 'food-outline',
+  truckload: 'truck-outline',
+  purchase: 'cart-outline',
+  consignor: 'handshake-outline',
+  other_out: 'dots-horizontal-circle-outline',
+} as const;
 
 export function Payments() {
   const {t} = useTranslation();
@@ -17,17 +25,15 @@ export function Payments() {
         />
       }>
       <EntryList kind="payment">
-        <Row>
-          {categoriesOf('payment').map(category => (
-            <Button
-              key={category}
-              grow
-              kind="outline"
-              label={t(`cashCategories.${category}`)}
-              onPress={() => navigation.navigate('PaymentForm', {category})}
-            />
-          ))}
-        </Row>
+        <Card>
+          <ActionTiles
+            actions={keysOf(icons).map(category => ({
+              icon: icons[category],
+              label: t(`cashCategories.${category}`),
+              onPress: () => navigation.navigate('PaymentForm', {category}),
+            }))}
+          />
+        </Card>
       </EntryList>
     </Screen>
   );

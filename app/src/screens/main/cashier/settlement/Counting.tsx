@@ -9,7 +9,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
-  Card,
   Group,
   MoneyField,
   Notice,
@@ -126,6 +125,14 @@ export function Counting({form, preview, refresh, children}: Props) {
           <SettlementRow key={settlement.id} settlement={settlement} />
         ))}
       </Group>
+      {!closed && (
+        <SwitchField
+          form={form}
+          name="shiftOnly"
+          label={t('cashier.settlement.shiftOnly')}
+          hint={t('cashier.settlement.shiftOnlyHint')}
+        />
+      )}
       {lines.map(line => (
         <AccountCard key={line.accountId} line={line}>
           {!done && (
@@ -134,16 +141,6 @@ export function Counting({form, preview, refresh, children}: Props) {
         </AccountCard>
       ))}
       <Voids day={day} voids={preview.voids} />
-      {!done && (
-        <Card>
-          <SwitchField
-            form={form}
-            name="shiftOnly"
-            label={t('cashier.settlement.shiftOnly')}
-            hint={t('cashier.settlement.shiftOnlyHint')}
-          />
-        </Card>
-      )}
     </Screen>
   );
 }

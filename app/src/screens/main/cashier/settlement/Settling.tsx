@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,7 +9,7 @@ import {
   FilterBar,
   Loading,
   Notice,
-  Picker,
+  PickerChip,
   Screen,
 } from '../../../../components';
 import {useNav} from '../../../../navigation';
@@ -22,34 +22,7 @@ import {
   useUser,
 } from '../../../../store/hooks';
 import {Counting} from './Counting';
-import {startAfresh, type CountForm} from './useClosing';
-
-function CashierChip({id, onPick}: {id: string; onPick: (id: string) => void}) {
-  const {t} = useTranslation();
-  const [open, setOpen] = useState(false);
-  const people = usePeople().map(person => ({
-    ...person,
-    name: person.displayName,
-  }));
-  const name = people.find(person => person.id === id)?.name;
-  return (
-    <>
-      <Chip
-        icon="account-outline"
-        label={t('cashier.settlement.cashier', {name})}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <Picker
-          title={t('roles.cashier')}
-          items={people}
-          onPick={person => onPick(person?.id ?? id)}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
-  );
-}
+import type {CountForm} from './useClosing';
 
 function QueueNotices() {
   const {t} = useTranslation();
@@ -83,6 +56,14 @@ export function Settling({form}: {form: CountForm}) {
   const can = useCan();
   const today = useToday();
   const user = useUser();
+  const people = usePeople();
+  const others = useMemo(
+    () =>
+      people
+        .filter(({id}) => id !== user.id)
+        .map(({id, displayName}) => ({id, name: displayName})),
+    [people, user.id],
+  );
   const {sendNow} = useSyncState();
   const [formId, chosenDay, chosenId] = useWatch({
     control: form.control,
@@ -99,25 +80,28 @@ export function Settling({form}: {form: CountForm}) {
     sendNow().catch(() => {});
   }, [sendNow]);
 
+  const pickDay = (picked: string) => {
+    if (picked !== day) {
+      form.setValue('day', picked);
+      form.setValue('seen', {});
+    }
+  };
   const filters = (
     <FilterBar>
-      <DayPicker
-        value={day}
-        max={today}
-        onChange={picked =>
-          picked !== day &&
-          startAfresh(form, {day: picked === today ? null : picked, cashierId})
-        }
-      />
+      <DayPicker value={day} max={today} onChange={pickDay} />
       {can('books.oversee') && (
-        <CashierChip
-          id={cashierId}
-          onPick={id => form.setValue('cashierId', id)}
+        <PickerChip
+          title={t('roles.cashier')}
+          icon="account-outline"
+          noneLabel={t('cashier.settlement.myself')}
+          items={others}
+          value={chosenId ?? undefined}
+          onChange={id => form.setValue('cashierId', id ?? null)}
         />
       )}
       <Chip
         icon="history"
-        label={t('cashier.settlement.past')}
+        label={t('cashier.settlement.history')}
         onPress={() => navigation.navigate('Settlements')}
       />
     </FilterBar>

@@ -10,7 +10,7 @@ import {typedCents} from '../entries';
 export const countSchema = settlementRequest
   .pick({id: true, cashierId: true})
   .extend({
-    /** Null follows today, until a count is typed. */
+    /** Null follows today, until a day is picked or a count is typed. */
     day: field.maybe(field.day),
     shiftOnly: z.boolean(),
     /** By account. */
@@ -18,7 +18,7 @@ export const countSchema = settlementRequest
     /** What each account was expected to hold when its count was typed. */
     seen: z.record(z.string(), z.int()),
   });
-export type Counts = z.input<typeof countSchema>;
+type Counts = z.input<typeof countSchema>;
 
 /**
  * The figures on screen follow the books, so a sale can land between a count and the close.

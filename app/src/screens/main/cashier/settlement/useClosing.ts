@@ -14,7 +14,7 @@ import {
   type ApiError,
 } from '../../../../store/hooks';
 import {useHandoverSheet, useSheets} from '../../sheets';
-import {countOf, countSchema, type Counts} from './counts';
+import {countOf, countSchema} from './counts';
 
 const blank = {
   day: null,
@@ -26,9 +26,6 @@ const blank = {
 
 export const useCountForm = () => useEntryForm(countSchema, blank);
 export type CountForm = ReturnType<typeof useCountForm>;
-
-export const startAfresh = (form: CountForm, kept?: Partial<Counts>) =>
-  form.reset({...blank, ...kept, id: newId()});
 
 /** "Close and print". The settlement is saved first, so nothing that printing meets can lose it. */
 export function useClosing(
@@ -78,7 +75,7 @@ export function useClosing(
       await readyNextTry(toApiError(error));
       throw error;
     }
-    startAfresh(form);
+    form.reset({...blank, id: newId()});
     navigation.navigate('Settlement', {id});
     call('readHandover', {params: {id}}).then(
       handover => sheets.print(handoverSheet(handover)),

@@ -1,0 +1,32 @@
+import {expect, type Locator} from '@playwright/test';
+import type {App} from './App';
+
+/** The Settlement segment, and the page that a close leads to. */
+export class SettlementPage {
+  readonly printed: Locator;
+
+  constructor(private readonly app: App) {
+    this.printed = app.page.locator('#printed-sheet');
+  }
+
+  async open(): Promise<void> {
+    // The print dialog can't be driven. Without it the sheet stays in the page, to be read.
+    await this.app.page.evaluate(() => {
+      window.print = () => {};
+    });
+    await this.app.openTab('Cashier', 'Settlement');
+  }
+
+  account(name: string): Locator {
+    return this.app.screen.getByRole('group', {name, exact: true});
+  }
+
+  async count(account: string, amount: string): Promise<void> {
+    await this.account(account).getByRole('textbox').fill(amount);
+  }
+
+  async close(): Promise<void> {
+    await this.app.press('Close and print');
+    await expect(this.app.button('Print again')).toBeVisible();
+  }
+}
