@@ -1,5 +1,13 @@
 import type {Screens} from '../../../navigation/types';
 
-export type MeParams = {};
+export type MeParams = {
+  StallSettings: undefined;
+};
 
-export const meScreens: Screens<MeParams> = {};
+export const meScreens: Screens<MeParams> = {
+  StallSettings: {
+    path: 'stall-settings',
+    needs: 'stall.manage',
+    load: () => import('./StallSettingsScreen'),
+  },
+};
