@@ -234,3 +234,29 @@ test('a new customer and a new product are added inside the ticket, with no sign
   await expect(sales.saved).toContainText(/Ticket 1 savedMrs Zhao/);
   await posted(stall).toMatchObject([{totalCents: 1500}]);
 });
+
+test('a removed line can be put back, and a paper slip offers its time to the next', async ({
+  stall,
+  owner,
+}) => {
+  await stockCabbage(stall);
+  const sales = new SalesPage(owner);
+  await sales.newTicket();
+  await owner.press('When: now');
+  await owner.fill({Time: '00:00'});
+  await owner.press('Done');
+  await sales.addLine({product: 'Cabbage', qty: '30'});
+  await owner.press('Remove line');
+  await expect(sales.total).toContainText('0 lines');
+  await owner.press('Put Cabbage back');
+  await sales.save();
+  await owner.press(/^Another for/);
+  await sales.addLine({product: 'Cabbage', qty: '1'});
+  await sales.save();
+
+  const occurredAt = expect.stringContaining('T16:00:00');
+  await posted(stall).toMatchObject([
+    {totalCents: 200, occurredAt},
+    {totalCents: 6000, occurredAt},
+  ]);
+});

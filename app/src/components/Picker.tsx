@@ -32,6 +32,8 @@ export interface PickerChoices<Item> {
 
 interface Props<Item> extends PickerChoices<Item> {
   title: string;
+  /** Raises a phone's keyboard too, where the likely choices were offered already. */
+  typeAtOnce?: boolean;
   onPick: (item: Item | null) => void;
   /** Also called after a pick. */
   onClose: () => void;
@@ -42,6 +44,7 @@ const keySteps: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
 /** Finds one of many by name, phone or pinyin. Arrows move through the rows, and Enter picks. */
 export function Picker<Item extends Pickable>({
   title,
+  typeAtOnce = hasKeyboard,
   items,
   describe,
   noneLabel,
@@ -94,7 +97,7 @@ export function Picker<Item extends Pickable>({
             setCursor(0);
             list.current?.scrollToOffset({offset: 0, animated: false});
           }}
-          autoFocus={hasKeyboard}
+          autoFocus={typeAtOnce}
           submitBehavior="submit"
           onKeyPress={moveCursor}
           onSubmitEditing={pickAtCursor}

@@ -1,6 +1,7 @@
 export const sales = {
   newTicket: 'New ticket',
   nextTicket: 'Next ticket',
+  anotherAt: 'Another for {{moment}}',
   numbered: 'Ticket {{number}}',
   slip: 'Slip {{slipCode}}',
   search: 'Search tickets',
@@ -46,8 +47,9 @@ export const sales = {
   net: 'Net {{qty}} {{unit}}, for {{amount}}',
   inStock: '{{stock}} in stock',
   beyondStock: 'Only {{stock}} in stock',
+  outOfStock: 'Out of stock: {{stock}}',
   removeLine: 'Remove line',
-  lineRemoved: '{{name}} removed',
+  putBack: 'Put {{name}} back',
   keypad: 'Keypad',
   erase: 'Erase',
   nextFigure: 'Next: {{figure}}',

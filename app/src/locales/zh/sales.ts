@@ -3,6 +3,7 @@ import type {Chinese} from '../types';
 export const sales: Chinese['sales'] = {
   newTicket: '开单',
   nextTicket: '下一单',
+  anotherAt: '再补一单：{{moment}}',
   numbered: '{{number}}号单',
   slip: '小票 {{slipCode}}',
   search: '搜索销售单',
@@ -45,8 +46,9 @@ export const sales: Chinese['sales'] = {
   net: '净重{{qty}}{{unit}}，金额{{amount}}',
   inStock: '库存{{stock}}',
   beyondStock: '库存只有{{stock}}',
+  outOfStock: '已无库存：{{stock}}',
   removeLine: '删除此项',
-  lineRemoved: '已删除{{name}}',
+  putBack: '撤销删除{{name}}',
   keypad: '数字键盘',
   erase: '退格',
   nextFigure: '下一项：{{figure}}',

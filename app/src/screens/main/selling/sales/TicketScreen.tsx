@@ -24,15 +24,23 @@ export default function TicketScreen({
   const ticket = loaded.record;
   const [rewriting, setRewriting] = useState(false);
 
+  const owing =
+    ticket !== undefined && ticket.sync !== 'refused' && isOwing(ticket);
   const buttons = [
     useMayVoid(ticket) && {
       kind: 'outline' as const,
       label: t('sales.rewrite.action'),
       onPress: () => setRewriting(true),
     },
-    ticket !== undefined &&
-      ticket.sync !== 'refused' &&
-      isOwing(ticket) &&
+    // A customer's debt is written off from their statement. A walk-in has none.
+    owing &&
+      !ticket.customerId &&
+      canOpen('WriteOffForm') && {
+        kind: 'outline' as const,
+        label: t('contacts.writeOff'),
+        onPress: () => navigation.navigate('WriteOffForm', {ticketId: id}),
+      },
+    owing &&
       canOpen('ReceiptForm') && {
         label: t('sales.receive'),
         onPress: () =>

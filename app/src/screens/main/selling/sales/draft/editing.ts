@@ -4,17 +4,17 @@ import {
   figuresOf,
   isUntouched,
   lineDecimals,
-  totalsOf,
-  typedCents,
   type DraftLine,
-  type LineFigure,
   type TicketDraft,
 } from './draft';
+import {nextFigure, pressed, typedAt, withLine, written} from './typing';
 
 export interface JustSaved {
   id: string;
   /** After a rewrite, the money that is now to change hands. */
   difference?: string;
+  /** The moment that was picked for a paper slip: more of its day may follow. */
+  occurredAt: string | null;
 }
 
 export interface Editing {
@@ -26,6 +26,10 @@ export interface Editing {
   fault: DraftFault | null;
   /** The ticket that was saved a moment ago, until the next one is begun. */
   saved: JustSaved | null;
+  /** These three last until the next edit. */
+  removed?: DraftLine;
+  repriced?: boolean;
+  searching?: boolean;
 }
 
 export type Edit =
@@ -33,14 +37,11 @@ export type Edit =
   | {type: 'set'; values: Partial<TicketDraft>}
   | {type: 'customer'; customerId: string | null; prices: string[]}
   | {type: 'addLine'; line: DraftLine}
-  | {type: 'restoreLine'; draftId: string; line: DraftLine}
-  | {type: 'removeLine' | 'toggleWeighing' | 'next' | 'done'}
+  | {type: 'removeLine' | 'toggleWeighing' | 'next' | 'done' | 'search'}
   | {type: 'open'; place: Place}
   | {type: 'key'; key: string}
   | {type: 'text'; text: string}
   | {type: 'refuse'; fault: DraftFault};
-
-export const mostTypedChars = 12;
 
 export const editingOf = (draft: TicketDraft): Editing => ({
   draft,
@@ -49,68 +50,6 @@ export const editingOf = (draft: TicketDraft): Editing => ({
   fault: null,
   saved: null,
 });
-
-function partsOf(draft: TicketDraft): Record<string, string> {
-  return draft.paying.how === 'inParts'
-    ? draft.paying.parts
-    : Object.fromEntries(
-        totalsOf(draft).payments.map(({accountId, cents}) => [
-          accountId,
-          typedCents(cents),
-        ]),
-      );
-}
-
-export function typedAt(draft: TicketDraft, place: Place): string {
-  switch (place.pad) {
-    case 'line':
-      return draft.lines[place.index]?.[place.figure] ?? '';
-    case 'discount':
-      return draft.discount;
-    case 'parts':
-      return partsOf(draft)[place.accountId] ?? '';
-  }
-}
-
-const withLine = (
-  draft: TicketDraft,
-  index: number,
-  values: Partial<DraftLine>,
-): TicketDraft => ({
-  ...draft,
-  lines: draft.lines.map((line, at) =>
-    at === index ? {...line, ...values} : line,
-  ),
-});
-
-function written(draft: TicketDraft, place: Place, text: string): TicketDraft {
-  switch (place.pad) {
-    case 'line':
-      return withLine(draft, place.index, {
-        [place.figure]: text,
-        ...(place.figure === 'price' && {priceTyped: true}),
-      });
-    case 'discount':
-      return {...draft, discount: text};
-    case 'parts': {
-      const parts = {...partsOf(draft), [place.accountId]: text};
-      return {...draft, paying: {how: 'inParts', parts}};
-    }
-  }
-}
-
-/** A key that would make a number that the figure can't take does nothing. */
-function pressed(typed: string, key: string, decimals: number): string {
-  if (key === 'erase') {
-    return typed.slice(0, -1);
-  }
-  const text = (typed + key).replace(/^\./, '0.').replace(/^0(?=\d)/, '');
-  const [, fraction, extra] = text.split('.');
-  const fits =
-    fraction === undefined ||
-    (extra === undefined && decimals > 0 && fraction.length <= decimals);
-  return fits && text.length <= mostTypedChars ? text : typed;
-}
 
 const opened = (draft: TicketDraft, place: Place | null): Editing => ({
   ...editingOf(draft),
@@ -145,17 +84,6 @@ function movedTo(draft: TicketDraft, place: Place): Editing {
   return opened(tidy, {...place, index: tidy.lines.indexOf(line)});
 }
 
-export function nextFigure(
-  draft: TicketDraft,
-  place: Place,
-): LineFigure | undefined {
-  if (place.pad !== 'line') {
-    return undefined;
-  }
-  const figures = figuresOf(draft.lines[place.index]!);
-  return figures[figures.indexOf(place.figure) + 1];
-}
-
 function editedAt(state: Editing, place: Place, edit: Edit): Editing {
   const {draft, selected} = state;
   if (edit.type === 'key' || edit.type === 'text') {
@@ -172,7 +100,8 @@ function editedAt(state: Editing, place: Place, edit: Edit): Editing {
   const line = draft.lines[place.index]!;
   if (edit.type === 'removeLine') {
     const lines = draft.lines.filter(each => each !== line);
-    return editingOf({...draft, lines});
+    const removed = isUntouched(line) ? undefined : line;
+    return {...editingOf({...draft, lines}), removed};
   }
   if (edit.type === 'toggleWeighing') {
     const turned = line.weighed
@@ -202,16 +131,18 @@ export function edited(state: Editing, edit: Edit): Editing {
       return {
         ...opened({...draft, customerId: edit.customerId, lines}, place),
         selected: state.selected,
+        repriced: draft.lines.some(
+          (line, index) =>
+            !isUntouched(line) && line.price !== lines[index]?.price,
+        ),
       };
     }
     case 'done':
       return editingOf(tidied(draft));
     case 'addLine':
       return withNewLine(tidied(draft), edit.line);
-    case 'restoreLine':
-      return edit.draftId === draft.id
-        ? withNewLine(tidied(draft), edit.line)
-        : state;
+    case 'search':
+      return {...editingOf(tidied(draft)), searching: true};
     case 'open':
       return movedTo(draft, edit.place);
     case 'refuse':

@@ -1,5 +1,6 @@
 import {
   lotKey,
+  toMilli,
   type LocalRecord,
   type StallRows,
   type Unit,
@@ -29,7 +30,7 @@ export function tilesOf({
     const done =
       product?.archived ||
       truckloads.get(truckloadId ?? '')?.status === 'settled';
-    if (product && (hasStock(qty) || !done)) {
+    if (product && (toMilli(qty) > 0 || !done)) {
       const {name, unit} = product;
       tiles.set(id, {id, productId, truckloadId, name, unit, qty});
     }
@@ -39,15 +40,22 @@ export function tilesOf({
   return tiles;
 }
 
-export const hasStock = (qty: string): boolean => Number(qty) > 0;
-
 /** About as many tiles as a phone shows at once. */
 const firstScreen = 9;
 
-/**
- * The ids of tiles: last sold first, then by name, and sold-out ones at the end. A thumb
- * learns where a tile is, so those that stay on the first screen keep their `earlier` places.
- */
+/** A thumb learns where a thing is, so those that stay keep their places, and a newcomer takes a leaver's. */
+export function keepPlaces(
+  ids: readonly string[],
+  earlier: readonly string[] = [],
+): string[] {
+  const before = earlier.slice(0, ids.length);
+  const newcomers = ids.filter(id => !before.includes(id));
+  return before
+    .map(id => (ids.includes(id) ? id : newcomers.shift()!))
+    .concat(newcomers);
+}
+
+/** The ids of tiles: last sold first, then by name, and sold-out ones at the end. */
 export function arrange(
   tiles: ReadonlyMap<string, Tile>,
   tickets: readonly LocalRecord<'ticket'>[],
@@ -64,8 +72,5 @@ export function arrange(
   ];
 
   const front = ranked.slice(0, firstScreen).filter(onSale);
-  const before = earlier.slice(0, front.length);
-  const newcomers = front.filter(id => !before.includes(id));
-  const kept = before.map(id => (front.includes(id) ? id : newcomers.shift()!));
-  return [...new Set([...kept, ...ranked])];
+  return [...new Set([...keepPlaces(front, earlier), ...ranked])];
 }

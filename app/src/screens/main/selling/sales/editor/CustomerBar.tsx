@@ -44,6 +44,7 @@ function CustomerPicker({
   const customers = useHeldStill(useLookup('contacts').size, useCustomersNow());
   return (
     <Picker
+      typeAtOnce
       title={t('contactKinds.customer')}
       items={customers}
       noneLabel={t('terms.walkIn')}
@@ -64,11 +65,12 @@ function CustomerPicker({
 
 interface Props extends Picking {
   draftId: string;
-  ticketEmpty: boolean;
+  /** Nothing else needs the room yet. */
+  roomy: boolean;
   customerId: string | null;
 }
 
-function Bar({draftId, ticketEmpty, customerId, onPick}: Props) {
+function Bar({draftId, roomy, customerId, onPick}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const customer = useContact(customerId);
@@ -79,11 +81,11 @@ function Bar({draftId, ticketEmpty, customerId, onPick}: Props) {
   const recent = (
     <RecentCustomers
       recent={useRecentCustomers(draftId)}
-      spread={ticketEmpty}
+      spread={roomy}
       {...{customerId, onPick}}
     />
   );
-  const inBar = !ticketEmpty && !customerId;
+  const inBar = !roomy && !customerId;
   return (
     <View style={styles.frame}>
       <View style={styles.bar}>
@@ -95,7 +97,7 @@ function Bar({draftId, ticketEmpty, customerId, onPick}: Props) {
           <Text bold tone="accent" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
-          {ticketEmpty && !customerId && (
+          {roomy && !customerId && (
             <Text size="small" tone="accent">
               {t('sales.findCustomer')}
             </Text>
@@ -114,7 +116,7 @@ function Bar({draftId, ticketEmpty, customerId, onPick}: Props) {
         )}
         {inBar && recent}
       </View>
-      {ticketEmpty && recent}
+      {roomy && recent}
       {picking && (
         <CustomerPicker
           onPick={onPick}

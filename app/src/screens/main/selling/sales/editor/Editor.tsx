@@ -17,6 +17,7 @@ import {edited, editingOf} from '../draft/editing';
 import {PutAsideList, useTicketDrafts} from '../PutAsideList';
 import {useShortcuts} from '../useShortcuts';
 import {CustomerBar} from './CustomerBar';
+import {EditNotice} from './EditNotice';
 import type {PadProps} from './Figure';
 import {Goods} from './Goods';
 import {Lines} from './Lines';
@@ -48,7 +49,7 @@ function TicketEditor(keeping: Keeping) {
   const {t} = useTranslation();
   const dates = useDates();
   const [editing, edit] = useReducer(edited, keeping.first, editingOf);
-  const {draft, place, fault, saved} = editing;
+  const {draft, place, searching, saved} = editing;
   const {pickLot, pickCustomer, beginSearch} = useChoices(editing, edit);
   const {correcting, difference, beforeSave, ...finishing} = useFinishing(
     draft,
@@ -58,7 +59,6 @@ function TicketEditor(keeping: Keeping) {
   const [dating, setDating] = useState(false);
   const pad = {editing, edit};
   const empty = draft.lines.length === 0;
-  const done = () => edit({type: 'done'});
 
   // Whenever no figure is open, what is typed on a computer finds goods.
   const search = useRef<Focusable>(null);
@@ -67,7 +67,7 @@ function TicketEditor(keeping: Keeping) {
       search.current?.focus();
     }
   }, [editing]);
-  useShortcuts({Escape: done});
+  useShortcuts({Escape: () => edit({type: 'done'})});
 
   const title =
     (correcting && t('sales.correctTitle')) ||
@@ -76,7 +76,7 @@ function TicketEditor(keeping: Keeping) {
   const when = draft.occurredAt && dates.moment(draft.occurredAt);
 
   const footer = saved ? (
-    <Saved {...saved} onNext={done} />
+    <Saved {...saved} edit={edit} />
   ) : (
     <>
       {!place && <ClosedDayNotice />}
@@ -84,12 +84,7 @@ function TicketEditor(keeping: Keeping) {
         <Notice tone={difference ? 'warning' : 'accent'} message={beforeSave} />
       )}
       <ErrorNotice error={finishing.error} />
-      {fault && !fault.place && (
-        <Notice
-          tone="error"
-          message={t(empty ? 'sales.noLines' : `reasons.${fault.reason}`)}
-        />
-      )}
+      <EditNotice {...pad} />
       <SaveBar
         {...pad}
         onSave={finishing.save}
@@ -118,7 +113,7 @@ function TicketEditor(keeping: Keeping) {
         customer={
           <CustomerBar
             draftId={draft.id}
-            ticketEmpty={empty}
+            roomy={empty && !searching}
             customerId={draft.customerId}
             onPick={pickCustomer}
           />

@@ -10,12 +10,8 @@ import {
 } from '../../../../../theme';
 import {hasKeyboard} from '../../../../../utils';
 import type {Place} from '../draft/check';
-import {
-  mostTypedChars,
-  typedAt,
-  type Edit,
-  type Editing,
-} from '../draft/editing';
+import type {Edit, Editing} from '../draft/editing';
+import {mostTypedChars, typedAt} from '../draft/typing';
 
 export interface PadProps {
   editing: Editing;

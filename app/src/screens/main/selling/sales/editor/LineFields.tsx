@@ -1,9 +1,9 @@
 import {formatCents, toQty} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, IconButton, Row, Text, useToast} from '../../../../../components';
+import {Chip, IconButton, Row, Text} from '../../../../../components';
 import {useProduct} from '../../../../../store/hooks';
-import {figuresOf, isUntouched, lineCentsOf, qtyMilliOf} from '../draft/draft';
+import {figuresOf, lineCentsOf, qtyMilliOf} from '../draft/draft';
 import {useShortcuts} from '../useShortcuts';
 import {useSource} from '../words';
 import {Figure, type PadProps} from './Figure';
@@ -11,7 +11,6 @@ import {Shortage, wantedMilliOf} from './Shortage';
 
 export function LineFields({index, ...pad}: PadProps & {index: number}) {
   const {t} = useTranslation();
-  const toast = useToast();
   const {editing, edit} = pad;
   const {draft} = editing;
   const line = draft.lines[index]!;
@@ -21,14 +20,7 @@ export function LineFields({index, ...pad}: PadProps & {index: number}) {
     line.weighed || product?.unit === 'jin' || product?.unit === 'kg';
 
   const weigh = () => edit({type: 'toggleWeighing'});
-  const remove = () => {
-    edit({type: 'removeLine'});
-    if (!isUntouched(line)) {
-      toast(t('sales.lineRemoved', {name}), {
-        undo: () => edit({type: 'restoreLine', draftId: draft.id, line}),
-      });
-    }
-  };
+  const remove = () => edit({type: 'removeLine'});
   useShortcuts({F7: () => weighable && weigh(), 'Ctrl+Delete': remove});
 
   return (

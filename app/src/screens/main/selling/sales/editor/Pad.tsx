@@ -3,7 +3,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Text} from '../../../../../components';
 import {space, themedStyles, useWide} from '../../../../../theme';
 import type {Place} from '../draft/check';
-import {nextFigure} from '../draft/editing';
+import {nextFigure} from '../draft/typing';
 import type {PadProps} from './Figure';
 import {Keypad} from './Keypad';
 import {LineFields} from './LineFields';

@@ -5,6 +5,7 @@ import {Chip, FilterBar, Text, Touchable} from '../../../../../components';
 import {useCurrent} from '../../../../../store/hooks';
 import {radius, space, themedStyles} from '../../../../../theme';
 import {recentFirst} from '../../../../../utils';
+import {keepPlaces} from '../draft/tiles';
 import {useHeldStill} from './useHeldStill';
 
 const mostRecent = 6;
@@ -18,10 +19,16 @@ export function useCustomersNow(): () => Contact[] {
 }
 
 export function useRecentCustomers(draftId: string): Contact[] {
+  const read = useCurrent();
   const customersNow = useCustomersNow();
-  return useHeldStill(draftId, () =>
-    recentFirst(customersNow()).slice(0, mostRecent),
-  );
+  const ids = useHeldStill<string[]>(draftId, earlier => {
+    const recent = recentFirst(customersNow()).slice(0, mostRecent);
+    return keepPlaces(
+      recent.map(({id}) => id),
+      earlier,
+    );
+  });
+  return ids.flatMap(id => read('contacts').get(id) ?? []);
 }
 
 interface Props {

@@ -1,3 +1,4 @@
+import type {Dispatch} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -11,9 +12,10 @@ import {
 } from '../../../../../components';
 import {useContact, useRecord} from '../../../../../store/hooks';
 import {space} from '../../../../../theme';
+import {useDates} from '../../../../../utils';
 import {useSheets, useTicketSheet} from '../../../sheets';
 import {SyncBadge} from '../../../sync';
-import type {JustSaved} from '../draft/editing';
+import type {Edit, JustSaved} from '../draft/editing';
 import {useShortcuts} from '../useShortcuts';
 import {debtText, ticketName, useBuyerName} from '../words';
 
@@ -21,15 +23,18 @@ import {debtText, ticketName, useBuyerName} from '../words';
 export function Saved({
   id,
   difference,
-  onNext,
-}: JustSaved & {onNext: () => void}) {
+  occurredAt,
+  edit,
+}: JustSaved & {edit: Dispatch<Edit>}) {
   const {t} = useTranslation();
+  const dates = useDates();
   const sheets = useSheets();
   const ticketSheet = useTicketSheet();
   const ticket = useRecord('ticket', id).record;
   const name = useBuyerName(ticket?.customerId ?? null);
   const balanceCents = useContact(ticket?.customerId)?.balanceCents;
   const print = () => ticket && sheets.print(ticketSheet(ticket));
+  const onNext = () => edit({type: 'done'});
   useShortcuts({'Ctrl+p': print, 'Ctrl+Enter': onNext});
   return (
     <View style={styles.saved}>
@@ -60,6 +65,14 @@ export function Saved({
         </View>
       )}
       {difference && <Notice tone="warning" message={difference} />}
+      {occurredAt && (
+        <Button
+          kind="outline"
+          icon="clock-outline"
+          label={t('sales.anotherAt', {moment: dates.moment(occurredAt)})}
+          onPress={() => edit({type: 'set', values: {occurredAt}})}
+        />
+      )}
       <Row>
         <Button
           grow

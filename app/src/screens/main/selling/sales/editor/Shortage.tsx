@@ -35,7 +35,7 @@ export function Shortage({lot, wantedMilli, replacedId, always}: Props) {
   if (wantedMilli > Math.max(0, onHandMilli)) {
     return (
       <Text aria-live="polite" bold size="small" tone="warning">
-        {t('sales.beyondStock', {stock})}
+        {t(onHandMilli > 0 ? 'sales.beyondStock' : 'sales.outOfStock', {stock})}
       </Text>
     );
   }

@@ -1,16 +1,13 @@
 import {newerFirst, type LotRef} from '@steelyard/ledger';
 import {useLayoutEffect, useMemo, useRef, type Dispatch} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useToast} from '../../../../../components';
 import {useCurrent, useToday} from '../../../../../store/hooks';
-import {isUntouched, newLine, typedCents} from '../draft/draft';
+import {hasKeyboard} from '../../../../../utils';
+import {newLine, typedCents} from '../draft/draft';
 import type {Edit, Editing} from '../draft/editing';
 import {lastSale} from '../draft/lastSale';
 
 /** Choosing goods and a customer. These keep their identity, so that a digit redraws neither list. */
 export function useChoices(editing: Editing, edit: Dispatch<Edit>) {
-  const {t} = useTranslation();
-  const toast = useToast();
   const read = useCurrent();
   const today = useToday();
   const latest = useRef(editing);
@@ -51,20 +48,15 @@ export function useChoices(editing: Editing, edit: Dispatch<Edit>) {
             : lineFor(line, customerId, tickets).price,
         );
         edit({type: 'customer', customerId, prices});
-        if (
-          lines.some(
-            (line, index) => !isUntouched(line) && line.price !== prices[index],
-          )
-        ) {
-          toast(t('sales.repriced'));
-        }
       },
 
       beginSearch() {
-        if (latest.current.place) {
+        if (!hasKeyboard) {
+          edit({type: 'search'});
+        } else if (latest.current.place) {
           edit({type: 'done'});
         }
       },
     };
-  }, [edit, read, today, t, toast]);
+  }, [edit, read, today]);
 }

@@ -87,7 +87,11 @@ export function useFinishing(
       return edit({type: 'refuse', fault: checked.fault});
     }
     await post(checked.request);
-    beginNext({id: draft.id, difference});
+    beginNext({
+      id: draft.id,
+      difference,
+      occurredAt: draft.rewrite || refusal ? null : draft.occurredAt,
+    });
   }
 
   async function putAside() {
