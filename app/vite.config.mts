@@ -3,6 +3,9 @@ import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 import reactNativeWeb from 'vite-plugin-react-native-web';
 
+const require = createRequire(import.meta.url);
+const svgChart = '@wuba/react-native-echarts/svgChart';
+
 export default defineConfig({
   plugins: [
     reactNativeWeb(),
@@ -39,7 +42,13 @@ export default defineConfig({
       },
     }),
   ],
-  resolve: {alias: createRequire(import.meta.url)('./bundling/aliases.js')},
+  resolve: {
+    alias: {
+      ...require('./bundling/aliases.js'),
+      // Its `exports` name the phone's file, so the twin beside it would be missed.
+      [svgChart]: require.resolve(svgChart).replace(/\.js$/, '.web.js'),
+    },
+  },
   build: {
     outDir: 'build/web',
     assetsInlineLimit: 0,

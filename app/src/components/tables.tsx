@@ -43,6 +43,8 @@ export function Fact({label, value, strong, onPress}: FactProps) {
 export interface TableRow {
   key: string;
   cells: readonly string[];
+  /** Lines of detail under the row. */
+  notes?: readonly string[];
   strong?: boolean;
   onPress?: () => void;
 }
@@ -77,26 +79,35 @@ export function Table({
   ];
   return (
     <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.head]}>
         {columns.map((label, column) => (
           <Text key={column} size="caption" tone="muted" style={place(column)}>
             {label}
           </Text>
         ))}
       </View>
-      {rows.map(({key, cells, strong, onPress}) => {
+      {rows.map(({key, cells, notes, strong, onPress}) => {
         const Line = onPress ? Touchable : View;
         return (
-          <Line key={key} onPress={onPress} style={[styles.line, styles.ruled]}>
-            {cells.map((cell, column) => (
-              <Text
-                key={column}
-                size="small"
-                bold={strong}
-                tone={onPress && column === 0 ? 'accent' : 'text'}
-                style={place(column)}>
-                {cell}
-              </Text>
+          <Line key={key} onPress={onPress} style={styles.ruled}>
+            <View style={styles.line}>
+              {cells.map((cell, column) => (
+                <Text
+                  key={column}
+                  size="small"
+                  bold={strong}
+                  tone={onPress && column === 0 ? 'accent' : 'text'}
+                  style={place(column)}>
+                  {cell}
+                </Text>
+              ))}
+            </View>
+            {notes?.map(note => (
+              <View key={note} style={styles.line}>
+                <Text size="caption" tone="muted" style={styles.notes}>
+                  {note}
+                </Text>
+              </View>
             ))}
           </Line>
         );
@@ -111,7 +122,13 @@ const useStyles = themedStyles(colors => ({
   value: {flex: 1, alignItems: 'flex-end'},
   fitted: {maxWidth: '100%'},
   table: {flexGrow: 1, flexDirection: 'column'},
-  ruled: {borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border},
-  name: {flexGrow: 3, paddingVertical: space.sm},
-  figure: {flexGrow: 1, paddingVertical: space.sm, textAlign: 'right'},
+  ruled: {
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  head: {paddingVertical: space.sm},
+  name: {flexGrow: 3},
+  notes: {flexGrow: 1, width: 0},
+  figure: {flexGrow: 1, textAlign: 'right'},
 }));

@@ -49,6 +49,26 @@ const dark: Colors = {
 export const palettes = {light, dark};
 export type Mode = keyof typeof palettes;
 
+/** For a chart's series, in order. The last, a grey, stands for all the rest. */
+export const seriesColors: Record<Mode, string[]> = {
+  light: [
+    light.primary,
+    '#e67700',
+    '#2e9e5b',
+    '#8e5bc8',
+    '#00a0b0',
+    light.outline,
+  ],
+  dark: [
+    dark.primary,
+    '#ffb74d',
+    '#81c784',
+    '#ce93d8',
+    '#4dd0e1',
+    dark.outline,
+  ],
+};
+
 /** Each colour of text, with the ground that a badge or notice gives it. */
 export const tintOf = {
   text: 'mutedTint',

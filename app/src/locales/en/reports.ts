@@ -1,1 +1,65 @@
-export const reports = {};
+export const reports = {
+  title: 'Reports',
+  titles: {
+    DailySales: 'Daily sales',
+    CashClose: 'Daily cash close',
+    FundBalances: 'Fund balances',
+    ProfitAndLoss: 'Profit and loss',
+    TruckloadSettlement: 'Truckload settlement',
+  },
+  printOrShare: 'Print or share',
+  chart: 'Chart: {{title}}',
+  byDay: 'By day',
+  others: 'Others',
+  none: 'Nothing to report',
+  noneHint: 'Choose other days above.',
+  unsent: 'Records that still wait to be sent are not in this report.',
+  tooLong: 'A sheet holds up to {{most}} rows. Choose fewer days.',
+
+  records: 'Records',
+  lists: {
+    ticket: 'Tickets',
+    receipt: 'Receipts',
+    payment: 'Payments',
+    settlement: 'Settlements',
+    writeOff: 'Write-offs',
+  },
+  noRecords: 'None in these days',
+  voidsHint:
+    'In a report, a void counts on its own day, which can be later than its record’s.',
+
+  sales: {
+    total: 'Net sales',
+    own: 'Own goods',
+    consigned: 'Consigned',
+    byProduct: 'By product',
+  },
+  cash: {
+    opening: 'Opening balance',
+    closing: 'Closing balance',
+    transfers: 'Transfers',
+    difference: 'Cash over or short',
+    closed: 'Closed',
+    open: 'Not closed yet',
+    byAccount: 'By account',
+  },
+  profit: {
+    profit: 'Profit',
+    sales: 'Sales of own goods',
+    cost: 'Cost of goods',
+    otherIncome: 'Other income',
+    expenses: 'Expenses',
+    stockLoss: 'Stock loss',
+    income: 'Income',
+    costs: 'Costs',
+  },
+  truckloads: {
+    byTruckload: 'By truckload',
+    state: 'State',
+    due: 'Due',
+    paid: 'Paid',
+    left: 'Left',
+    latest:
+      'The totals count all {{all}} truckloads, and the latest {{listed}} are listed. Choose earlier days for the rest.',
+  },
+};

@@ -3,6 +3,7 @@ import {Group, ListRow, Screen, Text} from '../../../components';
 import {useLanguage} from '../../../locales';
 import type {RouteProps} from '../../../navigation';
 import {usePreference, useStall, useUser} from '../../../store/hooks';
+import {keysOf} from '../../../utils';
 import {useSignOut} from '../../auth/useSignOut';
 import {ChoiceRow} from './ChoiceRow';
 import {useLink} from './useLink';
@@ -13,6 +14,13 @@ const languages = [
   {value: 'en', label: 'English'},
 ] as const;
 const themes = ['system', 'light', 'dark'] as const;
+const reportIcons = {
+  DailySales: 'chart-bar',
+  CashClose: 'cash-check',
+  FundBalances: 'bank-outline',
+  ProfitAndLoss: 'scale-balance',
+  TruckloadSettlement: 'truck-check-outline',
+} as const;
 
 function SignOutRow() {
   const {t} = useTranslation();
@@ -48,6 +56,11 @@ export default function MeScreen({navigation}: RouteProps<'Me'>) {
             {roles.map(role => t(`roles.${role}`)).join(' · ')}
           </Text>
         </ListRow>
+      </Group>
+      <Group title={t('reports.title')}>
+        {keysOf(reportIcons).map(name =>
+          link(name, reportIcons[name], t(`reports.titles.${name}`)),
+        )}
       </Group>
       <Group title={t('me.stall')}>
         {link('StallSettings', 'store-cog-outline', t('me.settings.title'))}

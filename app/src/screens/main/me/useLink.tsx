@@ -20,6 +20,7 @@ export function useLink() {
   ) =>
     canOpen(name) && (
       <ListRow
+        key={title}
         {...{icon, title}}
         chevron
         selected={
