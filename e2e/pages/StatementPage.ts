@@ -5,9 +5,12 @@ import type {App} from './App';
 export class StatementPage {
   /** The sheet in the preview, whose name is its text. A long one comes in several strips. */
   readonly sheet: Locator;
+  /** Newest first. */
+  readonly lines: Locator;
 
   constructor(private readonly app: App) {
     this.sheet = app.dialog.getByRole('img').first();
+    this.lines = app.row(/[+-][\d,]+\.\d\d/);
   }
 
   /** A label with the figure beside it. */

@@ -96,12 +96,9 @@ export const contacts = {
     byTruckload: 'By truckload',
     only: 'Only truckload {{label}}',
     all: 'All truckloads',
-    none: 'No truckloads yet',
-    noneHint: 'Receive a consignment under Selling, Purchasing.',
     open: 'Open',
     settled: 'Settled',
     figures: 'Due {{due}} · Paid {{paid}}',
-    offline: 'No connection. Truckloads that are settled may be missing.',
   },
   statement: {
     title: 'Statement',

@@ -90,12 +90,9 @@ export const contacts: Chinese['contacts'] = {
     byTruckload: '按车次',
     only: '只看车次：{{label}}',
     all: '全部车次',
-    none: '还没有车次',
-    noneHint: '到“卖货”的“进货”里登记代卖到货。',
     open: '未结清',
     settled: '已结清',
     figures: '应付 {{due}} · 已付 {{paid}}',
-    offline: '没有网络，已结清的车次可能显示不全。',
   },
   statement: {
     title: '对账单',

@@ -1,6 +1,6 @@
 import type {Contact, Local} from '@steelyard/ledger';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {SwipeListView} from 'react-native-swipe-list-view';
 import {List, ListCell, listSettings} from '../../../components';
 import {useOpenedId} from '../../../navigation';
@@ -24,6 +24,7 @@ const idOf = ({id}: Contact) => id;
 export function ContactRows({contacts, header, empty}: Props) {
   const openedId = useOpenedId();
   const mayArchive = useCan()('contacts.manage');
+  // Only this row has a button behind it, so that none is read out or tabbed to unseen.
   const [swipedId, setSwipedId] = useState<string>();
   const row = (contact: Local<Contact>) => (
     <ContactRow
@@ -47,6 +48,7 @@ export function ContactRows({contacts, header, empty}: Props) {
     <SwipeListView
       {...listSettings}
       tabIndex={0}
+      style={styles.list}
       data={contacts}
       keyExtractor={idOf}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
@@ -67,6 +69,9 @@ export function ContactRows({contacts, header, empty}: Props) {
         )
       }
       swipeGestureBegan={setSwipedId}
+      onRowDidClose={id =>
+        setSwipedId(last => (last === id ? undefined : last))
+      }
       rightOpenValue={-swipeActionPx}
       stopRightSwipe={-swipeActionPx}
       directionalDistanceChangeThreshold={swipeBeginsPx}
@@ -78,4 +83,12 @@ export function ContactRows({contacts, header, empty}: Props) {
   );
 }
 
-const styles = StyleSheet.create({header: {marginBottom: space.md}});
+// A browser would take a sideways swipe for a scroll of its own.
+const scrollsOnlyDown = Platform.select({
+  web: {touchAction: 'pan-y pinch-zoom'},
+});
+
+const styles = StyleSheet.create({
+  list: {flex: 1, ...scrollsOnlyDown},
+  header: {marginBottom: space.md},
+});

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Choice, Notice, Row, Screen} from '../../../components';
 import type {RouteProps} from '../../../navigation';
 import {skip, useCan, useRead, useTruckload} from '../../../store/hooks';
-import {ConsignorTruckloads} from './ConsignorTruckloads';
+import {TruckloadList} from '../selling/purchasing/TruckloadList';
 import {ContactCard} from './ContactCard';
 import {Statement} from './statement/Statement';
 import {useArchive} from './useArchive';
@@ -79,10 +79,16 @@ function ContactStatement({
   if (viewChoice && view === 'byTruckload') {
     return (
       <Screen title={name} scroll={false} {...frame}>
-        <ConsignorTruckloads consignorId={id}>
-          {card}
-          {viewChoice}
-        </ConsignorTruckloads>
+        <TruckloadList
+          query={{consignorId: id}}
+          opens="AccountOfSales"
+          header={
+            <>
+              {card}
+              {viewChoice}
+            </>
+          }
+        />
       </Screen>
     );
   }
