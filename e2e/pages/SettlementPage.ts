@@ -17,6 +17,17 @@ export class SettlementPage {
     await this.app.openTab('Cashier', 'Settlement');
   }
 
+  /** A day of this month or the last. */
+  async chooseDay(day: string): Promise<void> {
+    const label = new Date(day).toUTCString().slice(5, 16).replace(/^0/, '');
+    await this.app.press('Today');
+    await this.app.button('Previous month').waitFor();
+    if (await this.app.button(label).isHidden()) {
+      await this.app.press('Previous month');
+    }
+    await this.app.press(label);
+  }
+
   account(name: string): Locator {
     return this.app.screen.getByRole('group', {name, exact: true});
   }

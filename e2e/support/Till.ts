@@ -54,7 +54,7 @@ export class Till {
   }
 
   takeIn(amountCents: number, more: object = {}) {
-    return this.stall.create('/cash-entries', {
+    return this.stall.create<{day: string}>('/cash-entries', {
       category: 'other_in',
       toAccountId: this.cashId,
       amountCents,

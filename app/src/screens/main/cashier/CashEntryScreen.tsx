@@ -1,17 +1,16 @@
 import {formatCents, type LocalRecord} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {Card, Fact, Notice, useToast} from '../../../components';
-import {useCanOpen, useNav, type RouteProps} from '../../../navigation';
+import {useNav, type RouteProps} from '../../../navigation';
 import {
   useAccount,
-  useContact,
   useRecord,
   useRecords,
   useSave,
   useToday,
-  useTruckload,
 } from '../../../store/hooks';
 import {RecordScreen} from '../records/RecordScreen';
+import {SubjectFacts} from '../records/SubjectFacts';
 import type {VoidAnswer} from '../records/VoidDialog';
 import {roundOffIdOf, standingCents, type Entry} from './entries';
 import {EntryAmount} from './lists/EntryRow';
@@ -43,32 +42,12 @@ function AccountFact({label, id}: {label: string; id: string | null}) {
 function Facts({entry, roundOff}: Props) {
   const {t} = useTranslation();
   const navigation = useNav();
-  const canOpen = useCanOpen();
-  const contact = useContact(entry.contactId);
-  const truckload = useTruckload(entry.truckloadId);
-  const {kind, truckloadId, returnedCents} = entry;
+  const {kind, contactId, truckloadId, returnedCents} = entry;
   const isTransfer = kind === 'transfer';
   return (
     <Card title={t(`cashCategories.${entry.category}`)}>
       <EntryAmount entry={entry} size="figure" />
-      {contact && (
-        <Fact
-          label={t(`contactKinds.${contact.kind}`)}
-          value={contact.name}
-          onPress={
-            canOpen('ContactStatement')
-              ? () => navigation.navigate('ContactStatement', {id: contact.id})
-              : undefined
-          }
-        />
-      )}
-      {truckloadId && (
-        <Fact
-          label={t('terms.truckload')}
-          value={truckload?.label ?? t('common.show')}
-          onPress={() => navigation.navigate('Truckload', {id: truckloadId})}
-        />
-      )}
+      <SubjectFacts contactId={contactId} truckloadId={truckloadId} />
       <AccountFact
         label={t(isTransfer ? 'cashier.from' : 'cashier.account.payment')}
         id={entry.fromAccountId}
@@ -144,13 +123,13 @@ export default function CashEntryScreen({route}: RouteProps<'CashEntry'>) {
       ]);
       toast(t('records.voided'));
     });
+  const explainVoid = () =>
+    record && <VoidOutcome entry={record} roundOff={roundOff} />;
   return (
     <RecordScreen
       title={t(record ? `cashKinds.${record.kind}` : 'recordKinds.cashEntry')}
       loaded={loaded}
-      explainVoid={() =>
-        record && <VoidOutcome entry={record} roundOff={roundOff} />
-      }
+      explainVoid={explainVoid}
       onVoid={voidBoth}>
       {entry => (
         <>

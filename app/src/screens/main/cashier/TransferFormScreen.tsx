@@ -19,18 +19,13 @@ import {
   useToast,
 } from '../../../components';
 import {useCanOpen, type RouteProps} from '../../../navigation';
-import {
-  ApiError,
-  useAccount,
-  useAccounts,
-  useRefused,
-  useSave,
-} from '../../../store/hooks';
+import {ApiError, useRefused} from '../../../store/hooks';
 import {balanceAfter, drawerOf, isInUse, lacksFunds} from '../funds/accounts';
 import {ClosedDayNotice} from '../sync';
 import {typedCents} from './entries';
 import {AccountField} from './form/AccountField';
 import {figureStyle} from './form/figureStyle';
+import {useRowsUntilSaved} from './form/useRowsUntilSaved';
 
 interface BalancesProps {
   from?: FundAccount;
@@ -77,8 +72,8 @@ export default function TransferFormScreen({
   const {t} = useTranslation();
   const toast = useToast();
   const canOpen = useCanOpen();
-  const {save} = useSave();
-  const accounts = useAccounts().filter(isInUse);
+  const {rows, saveAll} = useRowsUntilSaved();
+  const accounts = [...rows.accounts.values()].filter(isInUse);
   const refused = useRefused('cashEntry', route.params?.correctId);
   const firstId = route.params?.fromAccountId ?? drawerOf(accounts)?.id;
   const [other, third] = accounts.filter(({id}) => id !== firstId);
@@ -96,8 +91,8 @@ export default function TransferFormScreen({
     control: form.control,
     name: ['fromAccountId', 'toAccountId', 'amountCents', 'occurredAt'],
   });
-  const from = useAccount(fromId);
-  const to = useAccount(toId);
+  const from = rows.accounts.get(fromId ?? '');
+  const to = rows.accounts.get(toId ?? '');
   const cents = typedCents(typed) ?? 0;
   const heldCents = from?.balanceCents ?? 0;
   const lacking = lacksFunds(from, cents, occurredAt);
@@ -119,7 +114,7 @@ export default function TransferFormScreen({
         if (lacking) {
           throw new ApiError('insufficient_funds');
         }
-        await save('cashEntry', request);
+        await saveAll([{kind: 'cashEntry', request}]);
         toast(t('cashier.saved.transfer', {amount: formatCents(cents)}));
         navigation.goBack();
       }}>

@@ -15,17 +15,18 @@ export const leftOn = (ticket: Ticket): number =>
 
 /** One buyer's unpaid tickets. A customer's run oldest first; walk-ins' as today's queue does, then earlier days'. */
 export const owingTicketsOf = (
-  tickets: readonly Ticket[],
+  records: readonly LocalRecord[],
   customerId: string | null,
 ): Ticket[] =>
-  tickets
-    .filter(ticket => ticket.customerId === customerId && isOwing(ticket))
+  records
+    .filter(isOwing)
+    .filter(ticket => ticket.customerId === customerId)
     .sort(
       (a, b) =>
         (customerId ? 0 : b.day.localeCompare(a.day)) || olderFirst(a, b),
     );
 
-export interface Subject {
+interface Subject {
   category: CashCategory;
   contactId?: string | null;
   truckloadId?: string | null;
@@ -94,4 +95,19 @@ export function oddCents(
 ): number {
   const leftCents = owedCents - amountCents;
   return leftCents > 0 && leftCents <= limitCents ? leftCents : 0;
+}
+
+/**
+ * A round-off on total debt names the newest ticket, where the odd cents are left. It then
+ * still clears all that it names if a clerk sells to the customer before it is sent.
+ */
+export function ticketsRoundedOff(
+  {category, ticketIds = []}: Subject,
+  owing: readonly Ticket[],
+  roundedCents: number,
+): string[] {
+  const newest = owing[owing.length - 1];
+  return category === 'total_debt' && newest && leftOn(newest) >= roundedCents
+    ? [newest.id]
+    : ticketIds;
 }

@@ -17,12 +17,8 @@ import {AmountFields} from './AmountFields';
 import {Outcome, Shares} from './Outcome';
 import {PartyFields} from './PartyFields';
 import {TicketsField} from './TicketsField';
-import {
-  accountFieldOf,
-  useCashForm,
-  type FormKind,
-  type FormParams,
-} from './useCashForm';
+import {accountFieldOf, type FormKind, type FormParams} from './start';
+import {useCashForm} from './useCashForm';
 
 export function CashForm({
   kind,

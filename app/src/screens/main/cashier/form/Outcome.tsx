@@ -1,15 +1,13 @@
 import {formatCents, type CashCategory, type Contact} from '@steelyard/ledger';
-import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Amount, Group, ListRow, Notice, Text} from '../../../../components';
-import {useAccount, useHeldRecords} from '../../../../store/hooks';
 import {useDates} from '../../../../utils';
 import {balanceAfter} from '../../funds/accounts';
 import {ticketName} from '../../selling/sales/words';
 import {SyncMark} from '../../sync';
-import {owingTicketsOf, sharesOf} from '../debts';
+import {sharesOf} from '../debts';
 import {useShortList} from '../useShortList';
 import type {CashDraft} from './useCashForm';
 
@@ -23,13 +21,8 @@ export function Shares({
 }) {
   const {t} = useTranslation();
   const dates = useDates();
-  const held = useHeldRecords('ticket');
-  const tickets = useMemo(
-    () => owingTicketsOf(held, customer.id),
-    [held, customer.id],
-  );
   const {shown, more} = useShortList(
-    sharesOf(draft.amountCents, customer.balanceCents ?? 0, tickets),
+    sharesOf(draft.amountCents, customer.balanceCents ?? 0, draft.tickets),
     8,
   );
   const restOf = (cents: number) =>
@@ -81,9 +74,8 @@ const surplusOf: Partial<Record<CashCategory, Surplus>> = {
 export function Outcome({draft}: {draft: CashDraft}) {
   const {t} = useTranslation();
   const {form, category, amountCents, surplusCents, leftCents} = draft;
-  const account = useAccount(
-    useWatch({control: form.control, name: 'fromAccountId'}),
-  );
+  const fromId = useWatch({control: form.control, name: 'fromAccountId'});
+  const account = draft.rows.accounts.get(fromId ?? '');
   const afterCents = balanceAfter(account, -amountCents) ?? 0;
   if (amountCents <= 0 || draft.tooMuch) {
     return null;

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Amount,
@@ -7,11 +7,10 @@ import {
   ToggleRow,
   useField,
 } from '../../../../components';
-import {useHeldRecords} from '../../../../store/hooks';
 import {useDates} from '../../../../utils';
 import {ticketName} from '../../selling/sales/words';
 import {SyncBadge} from '../../sync';
-import {leftOn, owingTicketsOf} from '../debts';
+import {leftOn} from '../debts';
 import {useShortList} from '../useShortList';
 import type {CashDraft} from './useCashForm';
 
@@ -25,14 +24,8 @@ export function TicketsField({draft}: {draft: CashDraft}) {
   const field = useField({form, name: 'ticketIds'});
   const ticked = new Set(field.value as string[]);
   const [given] = useState(ticked);
-  const held = useHeldRecords('ticket');
-  const customerId = contact?.id ?? null;
-  const tickets = useMemo(
-    () =>
-      owingTicketsOf(held, customerId).sort(
-        (a, b) => Number(given.has(b.id)) - Number(given.has(a.id)),
-      ),
-    [held, customerId, given],
+  const tickets = [...draft.tickets].sort(
+    (a, b) => Number(given.has(b.id)) - Number(given.has(a.id)),
   );
   const {shown, more} = useShortList(tickets, given.size || firstShown);
 

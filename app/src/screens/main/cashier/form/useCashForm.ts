@@ -1,86 +1,38 @@
 import {
   cashEntryRequest,
   invalid,
-  isOwing,
   type CashCategory,
   type CashEntryRequest,
-  type StallRows,
 } from '@steelyard/ledger';
-import {useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useEntryForm} from '../../../../components';
 import {
   ApiError,
   useRefused,
-  useSave,
   useStall,
-  useStallRows,
   type SaveItem,
 } from '../../../../store/hooks';
-import {drawerOf} from '../../funds/accounts';
-import {oddCents, owedOn} from '../debts';
-import {categoriesOf, roundOffIdOf, typedCents} from '../entries';
-import type {CashierParams} from '../screens';
-
-export type FormKind = 'receipt' | 'payment';
-export type FormParams = NonNullable<
-  CashierParams['ReceiptForm'] & CashierParams['PaymentForm']
->;
-
-export const accountFieldOf = {
-  receipt: 'toAccountId',
-  payment: 'fromAccountId',
-} as const;
+import {oddCents, owedOn, owingTicketsOf, ticketsRoundedOff} from '../debts';
+import {roundOffIdOf, typedCents} from '../entries';
+import {startOf, stillOwing, type FormKind, type FormParams} from './start';
+import {useRowsUntilSaved} from './useRowsUntilSaved';
 
 const buyersPay: CashCategory[] = ['ticket', 'total_debt'];
-
-function subjectOf(kind: FormKind, params: FormParams, rows: StallRows) {
-  const category: CashCategory =
-    categoriesOf(kind).find(name => name === params.category) ??
-    (kind === 'receipt' ? 'total_debt' : 'daily');
-  const ticket = rows.records.get(params.ticketId ?? '');
-  const truckloadId = params.truckloadId ?? null;
-  if (category === 'ticket' && ticket && isOwing(ticket)) {
-    const contactId = ticket.customerId;
-    return {category, truckloadId, contactId, ticketIds: [ticket.id]};
-  }
-  const consignorId = rows.truckloads.get(truckloadId ?? '')?.consignorId;
-  const contactId =
-    category === 'truckload' ? null : (consignorId ?? params.contactId ?? null);
-  return {category, truckloadId, contactId, ticketIds: []};
-}
-
-/** A refused receipt may name tickets that have been paid or discarded since. */
-const stillOwing = (request: CashEntryRequest, rows: StallRows) => ({
-  ...request,
-  ticketIds: request.ticketIds.filter(id => {
-    const ticket = rows.records.get(id);
-    return ticket && isOwing(ticket);
-  }),
-});
 
 /** A receipt or a payment in the making, with the debt that it goes to. */
 export function useCashForm(kind: FormKind, params: FormParams) {
   const {t} = useTranslation();
-  const rows = useStallRows();
+  const {rows, saveAll} = useRowsUntilSaved();
   const {roundOffCents} = useStall();
-  const {saveTogether} = useSave();
   const refused = useRefused('cashEntry', params.correctId);
 
-  const subject = subjectOf(kind, params, rows);
-  const offered = useRef(owedOn(subject, rows) || undefined);
+  const start = startOf(kind, params, rows);
+  const offered = useRef(start.amountCents);
   const form = useEntryForm(
     cashEntryRequest,
-    refused
-      ? stillOwing(refused.request, rows)
-      : {
-          ...subject,
-          amountCents: offered.current,
-          [accountFieldOf[kind]]: drawerOf([...rows.accounts.values()])?.id,
-          note: '',
-          occurredAt: null,
-        },
+    refused ? stillOwing(refused.request, rows) : start,
   );
   const [id, category, contactId, truckloadId, ticketIds, typed] = useWatch({
     control: form.control,
@@ -96,6 +48,10 @@ export function useCashForm(kind: FormKind, params: FormParams) {
   const [roundsOff, setRoundsOff] = useState(false);
 
   const contact = rows.contacts.get(contactId ?? '');
+  const tickets = useMemo(
+    () => owingTicketsOf([...rows.records.values()], contactId ?? null),
+    [rows.records, contactId],
+  );
   const amountCents = typedCents(typed) ?? 0;
   const owedCents = owedOn({category, contactId, truckloadId, ticketIds}, rows);
   const surplusCents = Math.max(0, amountCents - (owedCents ?? amountCents));
@@ -155,17 +111,19 @@ export function useCashForm(kind: FormKind, params: FormParams) {
           ...request,
           id: roundOffIdOf(request.id),
           amountCents: roundedCents,
+          ticketIds: ticketsRoundedOff(request, tickets, roundedCents),
           reason: t('cashier.roundOff'),
         },
       });
     }
-    await saveTogether(items);
+    await saveAll(items);
   }
 
   return {
     ...{form, category, contact, amountCents, owedCents, surplusCents, tooMuch},
     ...{limitCents, roundableCents, roundsOff, setRoundsOff, waitingRoundOff},
     ...{roundedCents, leftCents, offerOwed, switchTo, setAmount, save},
+    ...{rows, tickets},
     refusal: refused?.error,
   };
 }

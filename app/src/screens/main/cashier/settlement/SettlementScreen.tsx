@@ -72,6 +72,13 @@ export default function SettlementScreen({route}: RouteProps<'Settlement'>) {
   const {data} = handover;
   const keepsClosed = useKeepsClosed(id);
   const mayVoid = useMayVoid(record);
+  const explainVoid = () => (
+    <Notice
+      message={t(`cashier.settlement.${keepsClosed ? 'reopens' : 'undoes'}`, {
+        day: record && dates.date(record.day),
+      })}
+    />
+  );
   return (
     <RecordScreen
       title={t('recordKinds.settlement')}
@@ -93,16 +100,7 @@ export default function SettlementScreen({route}: RouteProps<'Settlement'>) {
           />
         )
       }
-      explainVoid={() => (
-        <Notice
-          message={t(
-            `cashier.settlement.${keepsClosed ? 'reopens' : 'undoes'}`,
-            {
-              day: record && dates.date(record.day),
-            },
-          )}
-        />
-      )}>
+      explainVoid={explainVoid}>
       {({closesDay, day, lines}) => (
         <>
           <Card

@@ -1,6 +1,13 @@
-import {settlementRequest, type SettlementPreview} from '@steelyard/ledger';
+import {
+  isClosed,
+  settlementRequest,
+  type SettlementPreview,
+} from '@steelyard/ledger';
+import {useEffect} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
+  renewForm,
   useConfirm,
   useEntryForm,
   useSubmit,
@@ -8,9 +15,10 @@ import {
 } from '../../../../components';
 import {useNav} from '../../../../navigation';
 import {
-  newId,
   toApiError,
   useCall,
+  useRow,
+  useStall,
   type ApiError,
 } from '../../../../store/hooks';
 import {useHandoverSheet, useSheets} from '../../sheets';
@@ -24,7 +32,20 @@ const blank = {
   seen: {},
 };
 
-export const useCountForm = () => useEntryForm(countSchema, blank);
+/** It starts afresh once its settlement is in the books, also when the reply to the close was lost. */
+export function useCountForm() {
+  const form = useEntryForm(countSchema, blank);
+  const posted = useRow(
+    'records',
+    useWatch({control: form.control, name: 'id'}),
+  );
+  useEffect(() => {
+    if (posted) {
+      renewForm(form, blank);
+    }
+  }, [posted, form]);
+  return form;
+}
 export type CountForm = ReturnType<typeof useCountForm>;
 
 /** "Close and print". The settlement is saved first, so nothing that printing meets can lose it. */
@@ -40,6 +61,8 @@ export function useClosing(
   const toast = useToast();
   const sheets = useSheets();
   const handoverSheet = useHandoverSheet();
+  // A second close of one day would have to be voided too, to reopen it.
+  const closed = isClosed(useStall(), day);
 
   const confirmUncounted = () =>
     confirm({
@@ -48,14 +71,12 @@ export function useClosing(
       confirmLabel: t('cashier.settlement.close'),
     });
 
-  async function readyNextTry({code, problem}: ApiError) {
+  async function showNewFigures({code, problem}: ApiError) {
     if (code === 'expected_changed') {
       for (const line of settlementRequest.shape.lines.parse(problem?.lines)) {
         form.setValue(`seen.${line.accountId}`, line.expectedCents);
       }
       await refresh();
-    } else if (code === 'id_reused') {
-      form.setValue('id', newId());
     }
   }
 
@@ -69,13 +90,18 @@ export function useClosing(
     }
     try {
       await call('createSettlement', {
-        body: {id, day, cashierId, closesDay: !shiftOnly, lines: counts},
+        body: {
+          id,
+          day,
+          cashierId,
+          closesDay: !shiftOnly && !closed,
+          lines: counts,
+        },
       });
     } catch (error) {
-      await readyNextTry(toApiError(error));
+      await showNewFigures(toApiError(error));
       throw error;
     }
-    form.reset({...blank, id: newId()});
     navigation.navigate('Settlement', {id});
     call('readHandover', {params: {id}}).then(
       handover => sheets.print(handoverSheet(handover)),
