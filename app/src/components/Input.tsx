@@ -4,11 +4,12 @@ import {
 } from '@rneui/themed';
 import {limits} from '@steelyard/ledger';
 import {
+  useImperativeHandle,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
   type Ref,
-  type RefObject,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput, type TextInputProps} from 'react-native';
@@ -86,10 +87,13 @@ export function Input({
 }: InputProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput & ElementsInputProps>(null);
+  // A form still turns to a field at fault after a long list has let go of it.
+  useImperativeHandle(ref, () => ({focus: () => input.current?.focus()}), []);
   return (
     <Labelled {...{label, hint, error, grow, labelHidden}}>
       <ElementsInput
-        ref={ref as RefObject<TextInput & ElementsInputProps>}
+        ref={input}
         aria-label={label}
         aria-invalid={Boolean(error)}
         inputContainerStyle={[

@@ -1,4 +1,9 @@
-import {derivedId, voidRequest, type LocalRecord} from '@steelyard/ledger';
+import {
+  alwaysAtOwnMoment,
+  derivedId,
+  voidRequest,
+  type LocalRecord,
+} from '@steelyard/ledger';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -107,7 +112,9 @@ export function VoidDialog({
       )}
       {voidHint !== undefined && <Text tone="muted">{voidHint}</Text>}
       {explainVoid?.(how === 'slip')}
-      {how !== 'slip' && <ClosedDayNotice />}
+      {how !== 'slip' && !alwaysAtOwnMoment.includes(record.recordKind) && (
+        <ClosedDayNotice />
+      )}
     </FormDialog>
   );
 }

@@ -74,8 +74,8 @@ export default function StockLogScreen({
   navigation,
 }: RouteProps<'StockLog'>) {
   const {t} = useTranslation();
-  const {productId, truckloadId} = route.params ?? {};
-  const [range, setRange] = useState<DayRange>({});
+  const {productId, truckloadId, from, to} = route.params ?? {};
+  const [range, setRange] = useState<DayRange>({from, to});
   const moves = useMoves({productId, truckloadId, ...range});
   const truckloads = useTruckloadChoices(truckloadId).filter(
     each => each.consignorId,

@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Icon, Text, Touchable} from '../../../../components';
+import {ActionTiles} from '../../../../components';
 import {useNav} from '../../../../navigation';
-import {space} from '../../../../theme';
 import {StockList} from './StockList';
 
 const actions = [
@@ -30,25 +28,14 @@ export default function StockScreen() {
   return (
     <StockList
       footer={
-        <View style={styles.actions}>
-          {actions.map(({route, icon, label}) => (
-            <Touchable
-              key={route}
-              style={styles.action}
-              onPress={() => navigation.navigate(route)}>
-              <Icon name={icon} color="accent" />
-              <Text bold size="caption" tone="accent" align="center">
-                {t(label)}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+        <ActionTiles
+          actions={actions.map(({route, icon, label}) => ({
+            icon,
+            label: t(label),
+            onPress: () => navigation.navigate(route),
+          }))}
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: space.xs, marginVertical: -space.xs},
-  action: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
-});

@@ -122,8 +122,12 @@ export default function StocktakeFormScreen({
     () =>
       all
         .filter(isOfLot({productId, truckloadId}))
+        .filter(
+          ({id, archived}) =>
+            !archived || stocked.has(id) || form.getValues(`quantities.${id}`),
+        )
         .sort((a, b) => Number(stocked.has(b.id)) - Number(stocked.has(a.id))),
-    [all, stocked, productId, truckloadId],
+    [all, form, stocked, productId, truckloadId],
   );
 
   return (

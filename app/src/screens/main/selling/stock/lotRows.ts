@@ -17,6 +17,7 @@ export interface LotRow extends Pick<
   id: string;
   name: string;
   unit: Unit;
+  archived: boolean;
   /** The product's quantity from all sources, where several hold some. */
   totalQty?: string;
 }
@@ -31,7 +32,7 @@ export const isOfLot =
     (!productId || lot.productId === productId) &&
     (!truckloadId || lot.truckloadId === truckloadId);
 
-/** Every lot in the products' order, own goods first. A product in use has an own lot before it has moved. */
+/** Every lot in the products' order, own goods first. A product has an own lot before it has moved. */
 export function lotRowsOf(
   products: readonly Product[],
   lots: readonly Lot[],
@@ -51,12 +52,21 @@ export function lotRowsOf(
       stocked.length > 1
         ? toQty(sum(stocked.map(lot => toMilli(lot.qty))))
         : undefined;
-    return [own, ...held.filter(lot => lot.truckloadId)]
-      .filter(lot => !archived || isStocked(lot))
-      .map(({truckloadId, qty, valueCents}) => ({
+    return [own, ...held.filter(lot => lot.truckloadId)].map(
+      ({truckloadId, qty, valueCents}) => ({
         id: lotKey({productId, truckloadId}),
-        ...{productId, truckloadId, name, unit, qty, valueCents, totalQty},
-      }));
+        ...{
+          productId,
+          truckloadId,
+          name,
+          unit,
+          archived,
+          qty,
+          valueCents,
+          totalQty,
+        },
+      }),
+    );
   });
 }
 
@@ -65,6 +75,8 @@ export function onHand(rows: readonly LotRow[]): LotRow[] {
   const stocked = rows.filter(isStocked);
   const listed = new Set(stocked.map(row => row.productId));
   return stocked.concat(
-    rows.filter(row => !row.truckloadId && !listed.has(row.productId)),
+    rows.filter(
+      row => !row.truckloadId && !row.archived && !listed.has(row.productId),
+    ),
   );
 }

@@ -1,4 +1,5 @@
 import type {Correcting, Screens} from '../../../../navigation/types';
+import type {DayRange} from '../../../../utils';
 
 export type ProductFormParams = {id?: string; name?: string} & Correcting;
 
@@ -8,7 +9,7 @@ export type LotFilter = {productId?: string; truckloadId?: string};
 export type StockParams = {
   Products: undefined;
   ProductForm: ProductFormParams | undefined;
-  StockLog: LotFilter | undefined;
+  StockLog: (LotFilter & DayRange) | undefined;
   Stocktake: {id: string};
   StocktakeForm: (LotFilter & Correcting) | undefined;
   Stocktakes: undefined;
