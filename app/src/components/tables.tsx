@@ -53,6 +53,12 @@ const digitPx = 8.2;
 const leastFigureChars = 6;
 const leastNamePx = 56;
 
+/** A comma or a point takes half a digit's room, and a Chinese character two. */
+const digitsIn = (cell = '') =>
+  cell.length -
+  (cell.match(/[,.]/g)?.length ?? 0) / 2 +
+  (cell.match(/[\u4e00-\u9fff]/g)?.length ?? 0);
+
 /** A name, then figures. Figures never wrap: a table too wide for its place scrolls sideways. */
 export function Table({
   columns,
@@ -69,7 +75,7 @@ export function Table({
       : fontScale *
         digitPx *
         rows.reduce(
-          (most, {cells}) => Math.max(most, cells[column]?.length ?? 0),
+          (most, {cells}) => Math.max(most, digitsIn(cells[column])),
           leastFigureChars,
         ),
   );

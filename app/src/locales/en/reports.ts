@@ -55,6 +55,7 @@ export const reports = {
   },
   truckloads: {
     byTruckload: 'By truckload',
+    latestDues: 'Due on the latest truckloads',
     state: 'State',
     due: 'Due',
     paid: 'Paid',

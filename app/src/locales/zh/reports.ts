@@ -56,6 +56,7 @@ export const reports: Chinese['reports'] = {
   },
   truckloads: {
     byTruckload: '按车次',
+    latestDues: '最近车次的应付货款',
     state: '状态',
     due: '应付',
     paid: '已付',

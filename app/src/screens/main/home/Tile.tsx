@@ -42,6 +42,8 @@ const useStyles = themedStyles(colors => ({
     gap: space.lg,
     padding: space.lg,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   icon: {

@@ -43,6 +43,8 @@ export function inOneLine(figures: Figure[]): string[] {
   const line = figures
     .filter(([, cents]) => cents !== 0)
     .map(([label, cents]) => `${label} ${formatCents(cents)}`)
+    // So that a line never breaks between a label and its amount.
+    .map(figure => figure.replaceAll(' ', '\u00a0'))
     .join(' · ');
   return line ? [line] : [];
 }

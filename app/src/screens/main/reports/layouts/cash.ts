@@ -5,6 +5,7 @@ import {
   type FundBalances,
 } from '@steelyard/ledger';
 import type {TFunction} from 'i18next';
+import {present} from '../../../../services/sheets';
 import {byName, largest, overTime} from '../charts/figures';
 import {
   fact,
@@ -30,6 +31,18 @@ const summaryOf = (flow: CashFlow, t: TFunction) => ({
     ...movesOf(flow, t).map(figure => fact(...figure)),
   ],
 });
+
+const stateOf = (
+  {closed, differenceCents}: CashFlow & {closed: boolean},
+  t: TFunction,
+) =>
+  present<string>(
+    t(closed ? 'reports.cash.closed' : 'reports.cash.open'),
+    differenceCents !== 0 &&
+      t(`cashier.settlement.${differenceCents > 0 ? 'over' : 'short'}`, {
+        amount: formatCents(Math.abs(differenceCents)),
+      }),
+  ).join(' · ');
 
 export function cashCloseReport(
   cash: CashClose,
@@ -58,14 +71,7 @@ export function cashCloseReport(
               formatCents,
             ),
           ],
-          notes: [
-            [
-              t(flow.closed ? 'reports.cash.closed' : 'reports.cash.open'),
-              ...inOneLine([
-                [t('reports.cash.difference'), flow.differenceCents],
-              ]),
-            ].join(' · '),
-          ],
+          notes: [stateOf(flow, t)],
           onPress: () =>
             navigate('ReportRecords', {
               list: flow.settlements.length > 0 ? 'settlement' : 'receipt',

@@ -1,7 +1,7 @@
 import {formatCents, type TruckloadReport} from '@steelyard/ledger';
 import {present, type SheetRow} from '../../../../services/sheets';
 import type {DayRange} from '../../../../utils';
-import {byName, largest} from '../charts/figures';
+import {byName} from '../charts/figures';
 import {
   fact,
   inOneLine,
@@ -10,7 +10,7 @@ import {
   type Report,
 } from '../report';
 
-const namedTruckloads = 8;
+const chartedTruckloads = 8;
 
 export function truckloadsReport(
   {items, totals, next}: TruckloadReport,
@@ -27,7 +27,7 @@ export function truckloadsReport(
       [t('contacts.account.expenses'), -dues.expensesCents],
       [t('terms.commission'), -dues.commissionCents],
     );
-  const bars = items.map(({label, dueCents}) => ({
+  const bars = items.slice(0, chartedTruckloads).map(({label, dueCents}) => ({
     name: label,
     cents: dueCents,
   }));
@@ -50,7 +50,7 @@ export function truckloadsReport(
         title: t('reports.truckloads.byTruckload'),
         chart: {
           shape: 'rows',
-          ...byName(due, largest(bars, namedTruckloads, t('reports.others'))),
+          ...byName(t('reports.truckloads.latestDues'), bars),
         },
         columns: [
           t('terms.truckload'),
