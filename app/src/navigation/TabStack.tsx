@@ -2,6 +2,7 @@ import {
   NavigationProvider,
   useIsFocused,
   useNavigation,
+  useNavigationState,
   useRoute,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
@@ -10,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Text} from '../components';
+import {RestsWhileHidden} from '../context/RestsWhileHidden';
 import {size, space, themedStyles, useWide} from '../theme';
 import {keysOf} from '../utils';
 import {guarded} from './guarded';
@@ -21,14 +23,14 @@ import {tabs, type TabName} from './tabs';
 const Stack = createNativeStackNavigator<RouteParams>();
 type NavigatorProps = Required<ComponentProps<typeof Stack.Navigator>>;
 
-function FirstScreen() {
+function FirstScreen({covered}: {covered: boolean}) {
   const route = useRoute();
   const Content = guarded[route.name as TabName];
   return (
-    <>
+    <RestsWhileHidden hidden={covered}>
       <StallBar />
       <Content route={route} navigation={useNavigation()} />
-    </>
+    </RestsWhileHidden>
   );
 }
 
@@ -36,8 +38,9 @@ function FirstScreen() {
 function StackBottom({route}: {route: {name: TabName}}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const pageOpen = useNavigationState(({index}) => index > 0);
   if (!useWide()) {
-    return <FirstScreen />;
+    return <FirstScreen covered={pageOpen} />;
   }
   return (
     <View style={styles.nothingOpen}>
@@ -71,7 +74,7 @@ function Panes({
             {paddingBottom: bottom},
           ]}>
           <NavigationProvider route={first.route} navigation={first.navigation}>
-            <FirstScreen />
+            <FirstScreen covered={Boolean(alone) && pageOpen} />
           </NavigationProvider>
         </View>
       )}
@@ -102,23 +105,26 @@ const router: NavigatorProps['UNSTABLE_router'] = original => ({
 export function TabStack({tab}: {tab: TabName}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const hidden = !useIsFocused();
   return (
     // A browser would otherwise let the Tab key wander through the tabs behind.
-    <View style={[styles.fill, !useIsFocused() && styles.hidden]}>
-      <Stack.Navigator
-        initialRouteName={tab}
-        layout={layout}
-        UNSTABLE_router={router}
-        screenOptions={{headerShown: false}}>
-        <Stack.Screen
-          name={tab}
-          component={StackBottom}
-          options={{title: t(`tabs.${tab}`)}}
-        />
-        {keysOf(screens).map(name => (
-          <Stack.Screen key={name} name={name} component={guarded[name]} />
-        ))}
-      </Stack.Navigator>
+    <View style={[styles.fill, hidden && styles.hidden]}>
+      <RestsWhileHidden hidden={hidden}>
+        <Stack.Navigator
+          initialRouteName={tab}
+          layout={layout}
+          UNSTABLE_router={router}
+          screenOptions={{headerShown: false}}>
+          <Stack.Screen
+            name={tab}
+            component={StackBottom}
+            options={{title: t(`tabs.${tab}`)}}
+          />
+          {keysOf(screens).map(name => (
+            <Stack.Screen key={name} name={name} component={guarded[name]} />
+          ))}
+        </Stack.Navigator>
+      </RestsWhileHidden>
     </View>
   );
 }

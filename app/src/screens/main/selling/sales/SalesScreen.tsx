@@ -17,7 +17,6 @@ import {useNav, useOpenedId} from '../../../../navigation';
 import {useCan, useToday} from '../../../../store/hooks';
 import type {DayRange} from '../../../../utils';
 import {PutAsideList, useTicketDrafts} from './PutAsideList';
-import {RestsUnderEditor} from './RestsUnderEditor';
 import {SalesTotal} from './SalesTotal';
 import {TicketRow} from './TicketRow';
 import {useShortcuts} from './useShortcuts';
@@ -26,12 +25,10 @@ import {useTickets, type StateFilter} from './useTickets';
 function Unfinished() {
   const navigation = useNav();
   return (
-    <RestsUnderEditor>
-      <PutAsideList
-        drafts={useTicketDrafts().drafts}
-        onOpen={({id}) => navigation.navigate('TicketEditor', {draftId: id})}
-      />
-    </RestsUnderEditor>
+    <PutAsideList
+      drafts={useTicketDrafts().drafts}
+      onOpen={({id}) => navigation.navigate('TicketEditor', {draftId: id})}
+    />
   );
 }
 
@@ -54,92 +51,86 @@ export default function SalesScreen() {
   useShortcuts({F2: write});
 
   return (
-    <RestsUnderEditor>
-      <Screen
-        scroll={false}
-        top={
+    <Screen
+      scroll={false}
+      top={
+        <>
+          <Row>
+            <SearchBox
+              grow
+              label={t('sales.search')}
+              placeholder={t('sales.searchHint')}
+              value={query}
+              onChange={setQuery}
+            />
+            {!can('tab.stock') && (
+              <Button
+                kind="outline"
+                label={t('tabs.stock')}
+                onPress={() => navigation.navigate('StockOnHand')}
+              />
+            )}
+          </Row>
+          <FilterBar>
+            <RangeFilter
+              allowAll
+              value={range}
+              onChange={days =>
+                setChosen(days.from === today ? undefined : days)
+              }
+            />
+            <Chips<StateFilter>
+              label={t('sales.state')}
+              options={[
+                {value: undefined, label: t('common.all')},
+                ...ticketStatuses.map(value => ({
+                  value,
+                  label: t(`ticketStates.${value}`),
+                })),
+              ]}
+              value={status}
+              onChange={setStatus}
+            />
+          </FilterBar>
+        </>
+      }
+      floating={
+        <RoundButton side="left" label={t('sales.newTicket')} onPress={write} />
+      }>
+      <List
+        items={tickets.items}
+        paging={tickets}
+        keyOf={({id}) => id}
+        renderItem={ticket => (
+          <TicketRow ticket={ticket} selected={ticket.id === openedId} />
+        )}
+        header={
           <>
-            <Row>
-              <SearchBox
-                grow
-                label={t('sales.search')}
-                placeholder={t('sales.searchHint')}
-                value={query}
-                onChange={setQuery}
-              />
-              {!can('tab.stock') && (
-                <Button
-                  kind="outline"
-                  label={t('tabs.stock')}
-                  onPress={() => navigation.navigate('StockOnHand')}
-                />
-              )}
-            </Row>
-            <FilterBar>
-              <RangeFilter
-                allowAll
-                value={range}
-                onChange={days =>
-                  setChosen(days.from === today ? undefined : days)
-                }
-              />
-              <Chips<StateFilter>
-                label={t('sales.state')}
-                options={[
-                  {value: undefined, label: t('common.all')},
-                  ...ticketStatuses.map(value => ({
-                    value,
-                    label: t(`ticketStates.${value}`),
-                  })),
-                ]}
-                value={status}
-                onChange={setStatus}
-              />
-            </FilterBar>
+            <SalesTotal range={range} />
+            <Unfinished />
           </>
         }
-        floating={
-          <RoundButton
-            side="left"
-            label={t('sales.newTicket')}
-            onPress={write}
-          />
-        }>
-        <List
-          items={tickets.items}
-          paging={tickets}
-          keyOf={({id}) => id}
-          renderItem={ticket => (
-            <TicketRow ticket={ticket} selected={ticket.id === openedId} />
-          )}
-          header={
-            <>
-              <SalesTotal range={range} />
-              <Unfinished />
-            </>
-          }
-          empty={
-            query || status ? (
-              <Empty
-                icon="magnify"
-                title={t('sales.noMatch')}
-                action={
-                  range.from !== undefined && {
-                    label: t('sales.searchAllDays'),
-                    onPress: () => setChosen({}),
-                  }
+        empty={
+          query || status ? (
+            <Empty
+              icon="magnify"
+              title={t('sales.noMatch')}
+              action={
+                range.from !== undefined && {
+                  label: t('sales.searchAllDays'),
+                  onPress: () => setChosen({}),
                 }
-              />
-            ) : (
-              <Empty
-                icon="receipt-text-outline"
-                title={t(chosen ? 'sales.noneThen' : 'sales.noneToday')}
-                message={t('sales.noneHint')}
-              />
-            )
-          }
-        />
-      </Screen>
-    </RestsUnderEditor>
+              }
+            />
+          ) : (
+            <Empty
+              icon="receipt-text-outline"
+              title={t(chosen ? 'sales.noneThen' : 'sales.noneToday')}
+              message={t('sales.noneHint')}
+            />
+          )
+        }
+      />
+    </Screen>
   );
 }
