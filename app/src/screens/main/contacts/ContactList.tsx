@@ -25,7 +25,7 @@ interface Props {
   search: string;
 }
 
-export const ContactList = memo(function ContactList({kind, search}: Props) {
+export const ContactList = memo(({kind, search}: Props) => {
   const {t} = useTranslation();
   const navigation = useNav();
   const seesBalances = useCan()(`${contactGroup(kind)}.balances`);

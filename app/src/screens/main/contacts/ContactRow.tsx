@@ -47,42 +47,44 @@ const ArchiveButton = ({contact}: Props) => (
   <IconButton color="muted" {...useArchive(contact)} />
 );
 
-export const ContactRow = memo(function ContactRow({
-  contact,
-  selected,
-  archiveButton,
-}: Props & {selected: boolean; archiveButton: boolean}) {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const navigation = useNav();
-  return (
-    <View style={[styles.row, selected && styles.selected]}>
-      <View style={styles.main}>
-        <SyncMark sync={contact.sync}>
-          <ListRow
-            title={contact.name}
-            subtitle={contact.phone}
-            right={<ContactBalance contact={contact} />}
-            onPress={() =>
-              navigation.navigate('ContactStatement', {id: contact.id})
-            }>
-            {contact.note ? (
-              <Text size="small" tone="muted" numberOfLines={1}>
-                {contact.note}
-              </Text>
-            ) : null}
-            {contact.archived && (
-              <Row>
-                <Badge label={t('common.archived')} />
-              </Row>
-            )}
-          </ListRow>
-        </SyncMark>
+export const ContactRow = memo(
+  ({
+    contact,
+    selected,
+    archiveButton,
+  }: Props & {selected: boolean; archiveButton: boolean}) => {
+    const {t} = useTranslation();
+    const styles = useStyles();
+    const navigation = useNav();
+    return (
+      <View style={[styles.row, selected && styles.selected]}>
+        <View style={styles.main}>
+          <SyncMark sync={contact.sync}>
+            <ListRow
+              title={contact.name}
+              subtitle={contact.phone}
+              right={<ContactBalance contact={contact} />}
+              onPress={() =>
+                navigation.navigate('ContactStatement', {id: contact.id})
+              }>
+              {contact.note ? (
+                <Text size="small" tone="muted" numberOfLines={1}>
+                  {contact.note}
+                </Text>
+              ) : null}
+              {contact.archived && (
+                <Row>
+                  <Badge label={t('common.archived')} />
+                </Row>
+              )}
+            </ListRow>
+          </SyncMark>
+        </View>
+        {archiveButton && <ArchiveButton contact={contact} />}
       </View>
-      {archiveButton && <ArchiveButton contact={contact} />}
-    </View>
-  );
-});
+    );
+  },
+);
 
 const useStyles = themedStyles(colors => ({
   row: {

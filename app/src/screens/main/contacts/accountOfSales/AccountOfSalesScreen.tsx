@@ -10,7 +10,6 @@ import {
   Notice,
   Row,
   Screen,
-  Text,
 } from '../../../../components';
 import {useLanguage} from '../../../../locales';
 import {useNav, type RouteProps} from '../../../../navigation';
@@ -27,8 +26,9 @@ import {stamp} from '../../sheets/stamp';
 import {deviceLines, isUnsent} from '../statement/lines';
 import {ShareChips} from '../statement/ShareChips';
 import {accountSheet} from './accountSheet';
+import {DuesFacts} from './DuesFacts';
 import {SectionCard} from './SectionCard';
-import {goodsOf, reckoningOf, sectionsOf} from './sections';
+import {goodsOf, sectionsOf} from './sections';
 
 function Reckoning({
   account: {truckload, consignorName},
@@ -37,7 +37,6 @@ function Reckoning({
 }) {
   const {t} = useTranslation();
   const dates = useDates();
-  const {rows, left} = reckoningOf(truckload, t);
   return (
     <Card title={truckload.label}>
       <Fact label={t('contactKinds.consignor')} value={consignorName} />
@@ -46,19 +45,7 @@ function Reckoning({
         value={dates.date(truckload.arrivedAt)}
       />
       <Divider />
-      {rows.map(row => (
-        <Fact key={row.label} {...row} />
-      ))}
-      <Divider />
-      <Fact
-        strong
-        label={left.label}
-        value={
-          <Text bold size="figure">
-            {left.value}
-          </Text>
-        }
-      />
+      <DuesFacts dues={truckload} />
     </Card>
   );
 }

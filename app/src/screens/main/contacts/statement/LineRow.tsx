@@ -28,7 +28,7 @@ function toneOf({line, subject}: Props): Tone | undefined {
 }
 
 /** Unlike a `ListRow`, it gives the goods the row's whole width. */
-export const LineRow = memo(function LineRow({line, subject}: Props) {
+export const LineRow = memo(({line, subject}: Props) => {
   const {t} = useTranslation();
   const dates = useDates();
   const openRecord = useOpenRecord();

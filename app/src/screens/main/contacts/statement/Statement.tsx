@@ -21,12 +21,15 @@ import {mostSheetLines, useSharing} from './useSharing';
 
 interface Props {
   subject: Subject;
+  /** The days shown at first: all, unless given. */
+  firstRange?: DayRange;
   /** Cards above the lines. */
   children?: ReactNode;
 }
 
 function StatementLines({
   subject: {kind, id, name, truckload},
+  firstRange = {},
   children,
 }: Props) {
   const {t} = useTranslation();
@@ -34,7 +37,7 @@ function StatementLines({
     () => ({kind, id, name, truckload}),
     [kind, id, name, truckload],
   );
-  const [range, setRange] = useState<DayRange>({});
+  const [range, setRange] = useState(firstRange);
   const {lines, partial, balances, paging} = useLines(subject, range);
   const unsent = lines.filter(isUnsent);
   const {tooLong, ...sharing} = useSharing(subject, range, unsent);
