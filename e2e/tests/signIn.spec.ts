@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {gzipSync} from 'node:zlib';
 import {ok, startStandIn} from '@steelyard/dev';
-import {sum} from '@steelyard/ledger';
 import {SignInPage} from '../pages/SignInPage';
 import {webDir} from '../support/browser';
+import {firstScreenBytes} from '../support/firstScreen';
 import {expect, test} from '../support/fixtures';
 
 const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
@@ -101,19 +100,8 @@ test('a server that sends no mail says so, and asks for a password', async ({
   }
 });
 
-test('the first screen needs under 500 kB of gzipped script', async ({
-  app,
-  page,
-}) => {
-  const scripts: Promise<Buffer>[] = [];
-  page.on('response', response => {
-    if (response.request().resourceType() === 'script') {
-      scripts.push(response.body());
-    }
-  });
-  await page.goto('/');
-  await expect(app.field('Email')).toBeVisible();
-  const sizes = (await Promise.all(scripts)).map(body => gzipSync(body).length);
-  expect(sum(sizes)).toBeGreaterThan(0);
-  expect(sum(sizes)).toBeLessThan(500_000);
+test('the first screen needs under 500 kB of gzipped script', async ({app}) => {
+  const bytes = await firstScreenBytes(app, '/');
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThan(500_000);
 });
