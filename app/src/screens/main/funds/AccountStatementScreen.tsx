@@ -36,6 +36,7 @@ export default function AccountStatementScreen({
   return (
     <Statement
       subject={{kind: 'fund', id, name}}
+      firstRange={{from: route.params.from, to: route.params.to}}
       actions={[
         canOpen('FundAccountForm') && {
           icon: 'pencil-outline',

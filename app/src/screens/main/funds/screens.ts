@@ -2,7 +2,7 @@ import type {Correcting, Screens} from '../../../navigation/types';
 
 export type FundsParams = {
   FundAccounts: undefined;
-  AccountStatement: {id: string};
+  AccountStatement: {id: string; from?: string; to?: string};
   FundAccountForm: ({id?: string} & Correcting) | undefined;
 };
 
