@@ -3,12 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {onDemand, Row, Text} from '../../../../components';
 import {radius, seriesColors, space, useMode} from '../../../../theme';
-import type {ChartFigures} from './figures';
+import {rowPx, type ChartFigures} from './figures';
 
 const Drawing = onDemand(() => import('./Drawing'));
 
 const chartPx = 190;
-const rowPx = 34;
 
 /** A picture of the table under it, which is where a screen reader finds the figures. */
 export function Chart({
@@ -30,10 +29,27 @@ export function Chart({
       role="img"
       aria-label={t('reports.chart', {title})}
       style={styles.chart}>
-      <View
-        style={{height}}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        {width > 0 && <Drawing {...{figures, width, height}} />}
+      <View style={styles.plot}>
+        {shape === 'rows' && (
+          <View style={styles.names}>
+            {labels.map((name, index) => (
+              <View key={index} style={styles.row}>
+                <Text
+                  size="caption"
+                  tone="muted"
+                  align="right"
+                  numberOfLines={1}>
+                  {name}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
+        <View
+          style={[styles.drawing, {height}]}
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+          {width > 0 && <Drawing {...{figures, width, height}} />}
+        </View>
       </View>
       <Row style={styles.legend}>
         {legend.map((name, index) => (
@@ -55,6 +71,10 @@ export function Chart({
 
 const styles = StyleSheet.create({
   chart: {gap: space.md, pointerEvents: 'none'},
+  plot: {flexDirection: 'row', gap: space.xs},
+  names: {maxWidth: '35%'},
+  row: {height: rowPx, justifyContent: 'center'},
+  drawing: {flex: 1},
   legend: {justifyContent: 'center', columnGap: space.lg, rowGap: space.xs},
   entry: {
     flexDirection: 'row',

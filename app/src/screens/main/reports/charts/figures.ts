@@ -3,11 +3,13 @@ import type {DayRange} from '../../../../utils';
 
 /** What a chart shows: for each series, an amount per label. */
 export interface ChartFigures {
-  /** `rows` are bars that lie down, to leave room for names. */
+  /** Upright bars are for dates. Names go in a donut, or in `rows`: bars that lie down. */
   shape: 'bars' | 'stacked' | 'rows' | 'donut';
   labels: string[];
   series: {name: string; cents: number[]}[];
 }
+
+export const rowPx = 34;
 
 const mostDayBars = 92;
 

@@ -6,11 +6,12 @@ import {
   seriesColors,
   type Mode,
 } from '../../../../theme';
-import type {ChartFigures} from './figures';
+import {rowPx, type ChartFigures} from './figures';
 
-const namePx = 96;
-
-/** No formatter, rich text or tooltip is set, so ECharts reads no markup in a name. */
+/**
+ * Users' names are never put in here, and `Chart` writes them as plain text. ECharts keeps
+ * each label as a key of a plain object, so one called `__proto__` would break the whole app.
+ */
 export function optionOf(
   {shape, labels, series}: ChartFigures,
   mode: Mode,
@@ -40,11 +41,9 @@ export function optionOf(
     fontSize: fontSize.caption,
     hideOverlap: true,
   };
-  const names = {
+  const baseline = {
     type: 'category' as const,
-    data: labels,
     axisLine: {lineStyle: {color: colors.outline}},
-    axisLabel: {...axisLabel, width: namePx, overflow: 'truncate' as const},
   };
   const amounts = {
     type: 'value' as const,
@@ -52,11 +51,26 @@ export function optionOf(
     splitLine: {lineStyle: {color: colors.border}},
     axisLabel,
   };
+  const axes =
+    shape === 'rows'
+      ? {
+          grid: {top: 0, right: 4, left: 0, height: labels.length * rowPx},
+          xAxis: amounts,
+          yAxis: {
+            ...baseline,
+            data: [...labels.keys()],
+            inverse: true,
+            axisLabel: {show: false},
+          },
+        }
+      : {
+          grid: {top: 8, right: 4, bottom: 0, left: 0},
+          xAxis: {...baseline, data: labels, axisLabel},
+          yAxis: amounts,
+        };
   return {
     ...common,
-    grid: {top: 8, right: 4, bottom: 0, left: 0},
-    xAxis: shape === 'rows' ? amounts : {...names, axisLabel},
-    yAxis: shape === 'rows' ? {...names, inverse: true} : amounts,
+    ...axes,
     series: series.map(({cents}) => ({
       type: 'bar',
       silent: true,
