@@ -8,16 +8,19 @@ const storedIn = async (page: Page) =>
   JSON.stringify(await page.context().storageState({indexedDB: true}));
 
 test('check 9: a user with only the sales role sees no Cashier tab and no reports', async ({
+  owner,
   member,
 }) => {
+  const ownersOnly = /^(Reports|Profit and loss|Daily sales|Activity)$/;
+  await owner.openTab('Me');
+  await expect(owner.text(ownersOnly)).toHaveCount(4);
+
   const clerk = await member('sales');
   await expect(clerk.tabs).toHaveText([/Home/, /Contacts/, /Selling/, /Me/]);
 
   await clerk.openTab('Me');
-  await expect(clerk.page).toHaveURL(/\/me$/);
-  await expect(clerk.text(/reports|profit|daily sales|activity/i)).toHaveCount(
-    0,
-  );
+  await expect(clerk.row('Sign out')).toBeVisible();
+  await expect(clerk.text(ownersOnly)).toHaveCount(0);
 
   await clerk.openTab('Contacts');
   await expect(clerk.screen.getByRole('tab')).toHaveText([
@@ -25,7 +28,12 @@ test('check 9: a user with only the sales role sees no Cashier tab and no report
     'Consignors',
     'Suppliers',
   ]);
-  for (const path of ['/cashier', '/me/activity']) {
+  for (const path of [
+    '/cashier',
+    '/me/activity',
+    '/me/reports/profit-and-loss',
+    '/me/stall-settings',
+  ]) {
     await clerk.page.goto(path);
     await expect(clerk.text('No permission')).toBeVisible();
   }
