@@ -69,7 +69,7 @@ test('a new commission rate is offered for the open truckloads, and changes only
 
   await context.setOffline(true);
   await owner.press('Save');
-  await expect(owner.text(/^Not saved/)).toBeVisible();
+  await expect(owner.text('No connection to the server')).toBeVisible();
   await context.setOffline(false);
   await owner.press('Save');
   await expect
