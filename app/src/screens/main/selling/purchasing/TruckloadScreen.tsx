@@ -10,7 +10,6 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
-  Divider,
   Fact,
   Group,
   ListRow,
@@ -29,7 +28,7 @@ import {
   useTruckload,
 } from '../../../../store/hooks';
 import {useDates} from '../../../../utils';
-import {reckoningOf} from '../../contacts/accountOfSales/sections';
+import {DuesFacts} from '../../contacts/accountOfSales/DuesFacts';
 import {CommissionDialog} from '../../records/CommissionDialog';
 import {SyncBadge} from '../../sync';
 import {PurchaseRow} from './PurchaseList';
@@ -74,22 +73,9 @@ function Dues({truckload}: {truckload: Truckload & TruckloadDues}) {
   const navigation = useNav();
   const can = useCan();
   const [changing, setChanging] = useState(false);
-  const {rows, left} = reckoningOf(truckload, t);
   return (
     <Card>
-      {rows.map(row => (
-        <Fact key={row.label} {...row} />
-      ))}
-      <Divider />
-      <Fact
-        strong
-        label={left.label}
-        value={
-          <Text bold size="figure">
-            {left.value}
-          </Text>
-        }
-      />
+      <DuesFacts dues={truckload} />
       <Row>
         {can('books.manage') && (
           <Button

@@ -10,10 +10,7 @@ import {
 import type {LotFilter} from './screens';
 
 /** Flat, so that a row is redrawn only when one of its own figures changes. */
-export interface LotRow extends Pick<
-  Lot,
-  'productId' | 'truckloadId' | 'qty' | 'valueCents'
-> {
+export interface LotRow extends Pick<Lot, 'productId' | 'truckloadId' | 'qty'> {
   id: string;
   name: string;
   unit: Unit;
@@ -45,7 +42,6 @@ export function lotRowsOf(
     const own = held.find(lot => !lot.truckloadId) ?? {
       truckloadId: null,
       qty: '0',
-      valueCents: undefined,
     };
     const stocked = held.filter(isStocked);
     const totalQty =
@@ -53,7 +49,7 @@ export function lotRowsOf(
         ? toQty(sum(stocked.map(lot => toMilli(lot.qty))))
         : undefined;
     return [own, ...held.filter(lot => lot.truckloadId)].map(
-      ({truckloadId, qty, valueCents}) => ({
+      ({truckloadId, qty}) => ({
         id: lotKey({productId, truckloadId}),
         ...{
           productId,
@@ -62,7 +58,6 @@ export function lotRowsOf(
           unit,
           archived,
           qty,
-          valueCents,
           totalQty,
         },
       }),
