@@ -1,4 +1,5 @@
 import {
+  daysBetween,
   isOwing,
   olderFirst,
   spread,
@@ -23,7 +24,7 @@ export const owingTicketsOf = (
     .filter(ticket => ticket.customerId === customerId)
     .sort(
       (a, b) =>
-        (customerId ? 0 : b.day.localeCompare(a.day)) || olderFirst(a, b),
+        (customerId ? 0 : daysBetween(a.day, b.day)) || olderFirst(a, b),
     );
 
 interface Subject {

@@ -1,4 +1,4 @@
-import {emptyTally, type Truckload} from '@steelyard/ledger';
+import {daysBetween, emptyTally, type Truckload} from '@steelyard/ledger';
 import {useMemo} from 'react';
 import {useLookup, useLots, useTruckloads} from '../../../store/hooks';
 import {keysOf} from '../../../utils';
@@ -8,7 +8,7 @@ const hasMoney = (truckload: Truckload) =>
 
 const openAndLatestFirst = (a: Truckload, b: Truckload) =>
   Number(a.status === 'settled') - Number(b.status === 'settled') ||
-  b.arrivedAt.localeCompare(a.arrivedAt);
+  daysBetween(a.arrivedAt, b.arrivedAt);
 
 /**
  * The truckloads that a picker offers, named with their consignor. A voided consignment leaves
