@@ -97,7 +97,7 @@ test('the activity list shows a clerk’s discount and void, by person and day',
 
   await owner.press('Everyone');
   await owner.dialog.getByRole('button', {name: 'Xiao Zhao'}).click();
-  await expect(owner.row('Ticket no. 1')).toHaveText([
+  await expect(owner.row('Ticket 1')).toHaveText([
     /Void.*Returned.*55\.00/,
     /Discount.*5\.00/,
   ]);

@@ -1,3 +1,4 @@
+import 'i18next';
 import type * as en from './en';
 
 export type English = typeof en;

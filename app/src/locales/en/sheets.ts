@@ -17,14 +17,14 @@ export const sheets = {
   faults: {
     noPrinter: 'No printer is paired with this device.',
     permission:
-      "Steelyard may not use Bluetooth. In the phone's settings, allow it Bluetooth, Nearby devices or Location.",
+      'Steelyard may not use Bluetooth. In the phone’s settings, allow it Bluetooth, Nearby devices or Location.',
     bluetoothOff: 'Bluetooth is off. Switch it on and try again.',
     unsupported: 'This device has no Bluetooth to print with.',
     unreachable:
       'The printer does not answer. Check that it is on, close by, and not in use by another phone.',
     notAPrinter: 'That device is not a receipt printer. Choose another.',
     interrupted:
-      "Printing broke off. Check the printer's paper and battery, then print again.",
+      'Printing broke off. Check the printer’s paper and battery, then print again.',
     unexpected: 'Something went wrong. Try again, or reopen the app.',
   },
   printer: {

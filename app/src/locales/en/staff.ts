@@ -53,7 +53,7 @@ export const staff = {
     kind: 'Kind',
     none: 'Nothing to look over',
     showAll: 'Show all',
-    numbered: '{{record}} no. {{number}}',
+    numbered: '{{record}} {{number}}',
     dated: '{{record}}, dated {{day}}',
     short: 'Short',
     over: 'Over',

@@ -35,7 +35,7 @@ export const sync = {
   discarded: 'Discarded',
 
   voidOf: 'Void: {{title}}',
-  numbered: '{{kind}} #{{number}}',
+  numbered: '{{kind}} {{number}}',
   forDay: 'for {{day}}',
   goods: '{{name}} {{qty}} {{unit}}',
   counted: '{{goods}}, counted',

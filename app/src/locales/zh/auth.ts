@@ -11,7 +11,7 @@ export const auth: Chinese['auth'] = {
   resend: '重新发送',
   usePassword: '改用密码登录',
   useCode: '改用验证码登录',
-  expired: '登录已失效。未同步的记录都还在，重新登录后会自动发送。',
+  expired: '登录已失效。未同步的记录都还在，重新登录后会自动同步。',
   otherLanguage: 'English',
 };
 
@@ -36,7 +36,7 @@ export const stalls: Chinese['stalls'] = {
   none: '还没有档口',
   noneHint: '可以自己新建一个，或请档口老板邀请 {{email}}。',
   stranded_other:
-    '有 {{count}} 条未同步的记录属于你已不在的档口。记录还在，老板重新邀请你后会自动发送。',
+    '有 {{count}} 条未同步的记录属于你已不在的档口。记录还在，老板重新邀请你后会自动同步。',
   refresh: '查看邀请',
   opening: '正在加载档口账本…',
   chooseAnother: '换一个档口',
@@ -46,5 +46,5 @@ export const signOut: Chinese['signOut'] = {
   action: '退出登录',
   title: '退出登录？',
   waiting_other:
-    '还有 {{count}} 条记录没有同步，会留在本机，等你再次登录后发送。',
+    '还有 {{count}} 条记录没有同步，会留在本机，等你再次登录后同步。',
 };
