@@ -13,6 +13,8 @@ export interface View {
 }
 
 interface Visit {
+  /** A new device that has not opened the app yet. */
+  device: (view?: View) => Promise<App>;
   /** A new device, signed in to the sample stall and showing Home. */
   open: (view?: View) => Promise<App>;
   sample: Awaited<ReturnType<typeof seedSample>>;
@@ -30,11 +32,10 @@ export async function withSample(
   ]);
   try {
     const sample = await seedSample(server, size);
-    const open = async ({
+    const device = async ({
       width = 390,
       language = 'en',
       dark = false,
-      role = 'owner',
     }: View = {}) => {
       const context = await browser.newContext({
         ...windowOf(width),
@@ -49,14 +50,17 @@ export async function withSample(
         'console',
         line => line.type() === 'error' && console.error(line.text()),
       );
-      const app = new App(await context.newPage());
+      return new App(await context.newPage());
+    };
+    const open = async ({role = 'owner', ...view}: View = {}) => {
+      const app = await device(view);
       await new SignInPage(app, server).enter(
         sample.staff[role].user.email,
         sample.stall.name,
       );
       return app;
     };
-    await visit({open, sample, server});
+    await visit({device, open, sample, server});
   } finally {
     await browser.close();
     await server.stop();
