@@ -35,7 +35,9 @@ function Waiting({editing, edit}: PadProps) {
   );
   return (
     drafts.length > 0 && (
-      <ScrollView contentContainerStyle={styles.waiting}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.waiting}>
         <PutAsideList
           drafts={drafts}
           onOpen={draft => edit({type: 'begin', draft})}
