@@ -69,17 +69,25 @@ const parts = {
     output: 'dist/steelyard.mjs',
     async build() {
       const esbuild = await import('esbuild');
+      copyFolder('server/migrations', 'dist/migrations');
+      fs.readdirSync('dist')
+        .filter(name => name.endsWith('.mjs'))
+        .forEach(name => fs.rmSync(join('dist', name)));
       await esbuild.build({
-        entryPoints: ['server/src/command/main.ts'],
-        outfile: this.output,
+        entryPoints: {
+          steelyard: 'server/src/command/main.ts',
+          serverThread: 'server/src/command/serverThread.ts',
+        },
+        outdir: 'dist',
+        outExtension: {'.js': '.mjs'},
         bundle: true,
+        splitting: true,
         platform: 'node',
         format: 'esm',
         target: 'node20.19',
         external: Object.keys(readJson('package.json').dependencies),
         define: {BUNDLE_DIR: 'import.meta.dirname'},
       });
-      copyFolder('server/migrations', 'dist/migrations');
     },
   },
   web: {

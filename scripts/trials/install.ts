@@ -28,7 +28,10 @@ function checkContents(folder: string) {
     [],
   );
   // esbuild heads each module of the bundle with its path.
-  const bundle = readFileSync(join(folder, 'dist/steelyard.mjs'), 'utf8');
+  const bundle = readdirSync(join(folder, 'dist'))
+    .filter(name => name.endsWith('.mjs'))
+    .map(name => readFileSync(join(folder, 'dist', name), 'utf8'))
+    .join('\n');
   assert.deepEqual(
     new Set(bundle.match(/(?<=^\/\/ )\w+(?=\/)/gm)),
     new Set(['ledger', 'server']),

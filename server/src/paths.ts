@@ -7,4 +7,5 @@ const home =
   typeof BUNDLE_DIR === 'string' ? BUNDLE_DIR : join(__dirname, '..');
 
 export const migrationsDir = join(home, 'migrations');
+export const serverThreadFile = join(home, 'serverThread.mjs');
 export const bundledWebDir = join(home, 'web');

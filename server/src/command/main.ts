@@ -2,8 +2,13 @@
 import {program} from 'commander';
 import {description, version} from '../../../package.json';
 import {reasonOf} from '../failure';
-import {backUpBooks, restoreBooks, setPassword, verifyBooks} from './books';
 import {serve} from './serve';
+
+// A log on a full disk, or a closed pipe, must not stop the server.
+process.stderr.on('error', () => {});
+
+// Loaded when asked for, or `serve` would hold all of the server in memory twice.
+const books = () => import('./books');
 
 const settingsHelp = `
 Settings, from the environment or a .env file in this folder:
@@ -26,19 +31,19 @@ program
 program
   .command('set-password <email>')
   .description('create an account, or reset its password')
-  .action(setPassword);
+  .action(async email => (await books()).setPassword(email));
 program
   .command('verify')
   .description('work out every stored balance again, and compare')
-  .action(verifyBooks);
+  .action(async () => (await books()).verifyBooks());
 program
   .command('backup [file]')
   .description('write all the books to one new file')
-  .action(backUpBooks);
+  .action(async file => (await books()).backUpBooks(file));
 program
   .command('restore <file>')
   .description('load a backup into an empty database, and verify it')
-  .action(restoreBooks);
+  .action(async file => (await books()).restoreBooks(file));
 
 const words = process.argv.slice(2);
 try {

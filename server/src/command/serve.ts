@@ -1,35 +1,23 @@
-import {hasDatabase} from '../db/embedded/folder';
-import {smtpSender} from '../mail/smtp';
-import {bundledWebDir} from '../paths';
-import {startServer} from '../server';
-import {readSettings} from '../settings';
-import {placeOf} from './books';
-import {log} from './terminal';
+import {once} from 'node:events';
+import {Worker} from 'node:worker_threads';
+import {serverThreadFile} from '../paths';
+
+/**
+ * With the heap of 4 GB that it gets on a big machine, V8 lets garbage grow to three times
+ * what is in use before it collects; with this one, to about half. A program can set the
+ * limit only for a thread that it starts, so the server runs in one.
+ */
+const resourceLimits = {maxOldGenerationSizeMb: 768};
 
 export async function serve(): Promise<void> {
-  const {smtp, ...settings} = readSettings();
-  const {database} = settings;
-  if (database.kind === 'embedded' && !hasDatabase(database.dataDir)) {
-    console.log('Making a new database…');
-  }
-  const server = await startServer({
-    ...settings,
-    mail: smtp && smtpSender(smtp.url, smtp.from),
-    webDir: bundledWebDir,
-    log,
-  });
+  const thread = new Worker(serverThreadFile, {resourceLimits, stderr: true});
+  // A pipe would stop reading at the first write that fails, and the log would pile up in memory.
+  thread.stderr.on('data', text => process.stderr.write(text));
+  const [greeting] = await once(thread, 'message');
   // Not `once`: under npm, one Ctrl-C arrives twice.
-  const toldToStop = new Promise(resolve => {
-    process.on('SIGTERM', resolve).on('SIGINT', resolve);
-  });
-  console.log(`The books are kept in ${placeOf(database)}.`);
-  if (!smtp) {
-    console.log(
-      'SMTP_URL is not set, so sign-in is by password alone. "steelyard set-password EMAIL" makes an account.',
-    );
-  }
-  console.log(`Steelyard is ready at ${server.url}`);
-  await toldToStop;
-  await server.stop();
+  const stop = () => thread.postMessage('stop');
+  process.on('SIGTERM', stop).on('SIGINT', stop);
+  console.log(greeting);
+  await new Promise(resolve => thread.on('exit', resolve));
   console.log('Steelyard has stopped.');
 }

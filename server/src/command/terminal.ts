@@ -2,9 +2,6 @@ import {createInterface} from 'node:readline';
 import {pino} from 'pino';
 import {Failure} from '../failure';
 
-// A log on a full disk, or a closed pipe, must not stop the server.
-process.stderr.on('error', () => {});
-
 export const log = pino(
   {base: null, timestamp: pino.stdTimeFunctions.isoTime},
   process.stderr,
