@@ -313,6 +313,17 @@ CREATE TABLE day_totals (
   PRIMARY KEY (stall_id, subject_id, day, book, part)
 ) WITH (fillfactor = 70);
 
+-- The same by month, which is named by its first day.
+CREATE TABLE month_totals (
+  stall_id uuid NOT NULL,
+  subject_id uuid NOT NULL,
+  cents bigint NOT NULL,
+  month date NOT NULL,
+  book text COLLATE "C" NOT NULL,
+  part text COLLATE "C" NOT NULL,
+  PRIMARY KEY (stall_id, subject_id, month, book, part)
+) WITH (fillfactor = 70);
+
 -- Sales by day. A void counts against the day of the void, in `ticket_count` too.
 CREATE TABLE sales_days (
   stall_id uuid NOT NULL,
@@ -337,6 +348,16 @@ CREATE TABLE product_days (
   PRIMARY KEY (stall_id, day, product_id)
 ) WITH (fillfactor = 70);
 CREATE INDEX product_days_by_product ON product_days (stall_id, product_id, day);
+
+CREATE TABLE product_months (
+  stall_id uuid NOT NULL,
+  product_id uuid NOT NULL,
+  qty_milli bigint NOT NULL,
+  net_cents bigint NOT NULL,
+  own_milli bigint NOT NULL,
+  month date NOT NULL,
+  PRIMARY KEY (stall_id, month, product_id)
+) WITH (fillfactor = 70);
 
 CREATE TABLE approvals (
   stall_id uuid NOT NULL REFERENCES stalls,

@@ -37,8 +37,12 @@ export const cashFlow = z.object({
 });
 export type CashFlow = z.infer<typeof cashFlow>;
 
+/** With no `from`, the totals are of all days, but `days` lists only the last 31, from this one on. */
+const daysFrom = z.string().optional();
+
 /** All fund accounts together. */
 export const cashClose = cashFlow.extend({
+  daysFrom,
   days: z.array(
     cashFlow.extend({
       day: z.string(),
@@ -84,6 +88,7 @@ export const profitFigures = z.object({
 export type ProfitFigures = z.infer<typeof profitFigures>;
 
 export const profitAndLoss = profitFigures.extend({
+  daysFrom,
   days: z.array(profitFigures.extend({day: z.string()})),
 });
 export type ProfitAndLoss = z.infer<typeof profitAndLoss>;

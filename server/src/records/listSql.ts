@@ -95,17 +95,24 @@ export function listSql(listing: Listing): {text: string; values: unknown[]} {
   const top = `${newestFirst} LIMIT ${bind(filters.limit + 1)}`;
   // A purchase may have one product on two lines.
   const once = filters.productId ? 'DISTINCT' : '';
-  const keys = (from: string, test: string) =>
-    `(SELECT ${once} day, occurred_at, seq FROM ${from} r WHERE ${tests} AND ${test} ${top})`;
+  const keys = (from: string, test: string, newest = top) =>
+    `(SELECT ${once} day, occurred_at, seq FROM ${from} r WHERE ${tests} AND ${test} ${newest})`;
 
-  const {q} = filters;
-  const page = q
-    ? `(SELECT * FROM (
+  function search(q: string) {
+    const matches = `unnest(${bind(matchIds)}::uuid[]) matches (id)`;
+    // A few tickets of each match show how far back the page can reach, which spares a page of each.
+    const few = Math.ceil((2 * filters.limit + 2) / (matchIds.length + 1));
+    const reach = `(
+      SELECT day FROM ${matches}, LATERAL ${keys(source, 'contact_id = matches.id', `${newestFirst} LIMIT ${bind(few)}`)} r
+      ORDER BY day DESC OFFSET ${bind(filters.limit)} LIMIT 1)`;
+    return `(SELECT * FROM (
         ${keys('records', `(body ->> 'slipCode') COLLATE "C" = ${bind(q.toUpperCase())}`)}
         UNION ${keys('records', `(body -> 'number')::integer = ${bind(/^#?(\d{1,9})$/.exec(q)?.[1])}`)}
-        UNION SELECT theirs.* FROM unnest(${bind(matchIds)}::uuid[]) matches (id),
-          LATERAL ${keys(source, 'contact_id = matches.id')} theirs) r ${top})`
-    : keys(source, 'true');
+        UNION SELECT theirs.* FROM ${matches},
+          LATERAL ${keys(source, `contact_id = matches.id AND day >= coalesce(${reach}, '-infinity')`)} theirs) r ${top})`;
+  }
+
+  const page = filters.q ? search(filters.q) : keys(source, 'true');
   const records = `(SELECT whole.* FROM ${page} page,
     LATERAL (SELECT * FROM records WHERE stall_id = $1 AND seq = page.seq LIMIT 1) whole)`;
   return {text: `${selectRecords(records)} ${newestFirst}`, values};

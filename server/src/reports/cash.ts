@@ -7,7 +7,9 @@ import {
 } from '@steelyard/ledger';
 import {boundsOf, type Range} from '../books/range';
 import {isVoided} from '../books/records';
+import {totalsAfter, totalsBetween} from '../books/totals';
 import {statement, type Db} from '../db/sql';
+import {firstListedDay} from './listedDays';
 
 type Moved = Omit<CashFlow, 'openingCents' | 'closingCents'>;
 
@@ -24,17 +26,17 @@ const moved = `
   coalesce(sum(cents) FILTER (WHERE part = 'transfer'), 0) AS "transfersCents",
   coalesce(sum(cents) FILTER (WHERE part = 'count'), 0) AS "differenceCents"`;
 
+const ofAccount = 'stall_id = $1 AND subject_id = a.id';
+
 const selectAccounts = statement<
   Omit<FundBalances['accounts'][number], 'openingCents'>
 >(`
   SELECT a.id AS "accountId", a.name, a.kind, a.active, moved.*,
     a.balance_cents - (
-      SELECT coalesce(sum(cents), 0) FROM day_totals WHERE stall_id = $1 AND subject_id = a.id AND day > $3
+      SELECT coalesce(sum(cents), 0) FROM ${totalsAfter('day_totals', ofAccount, '$3::date')}
     ) AS "closingCents"
   FROM fund_accounts a
-  CROSS JOIN LATERAL (
-    SELECT ${moved} FROM day_totals WHERE stall_id = $1 AND subject_id = a.id AND day BETWEEN $2 AND $3
-  ) moved
+  CROSS JOIN LATERAL (SELECT ${moved} FROM ${totalsBetween('day_totals', ofAccount)}) moved
   WHERE a.stall_id = $1
   ORDER BY a.created_seq`);
 
@@ -90,15 +92,17 @@ export async function cashClose(
   stallId: string,
   range: Range,
 ): Promise<CashClose> {
+  const daysFrom = await firstListedDay(db, stallId, range);
+  const [from, to] = boundsOf(range);
   const [rows, totals] = await Promise.all([
-    selectDays(db, stallId, ...boundsOf(range)),
+    selectDays(db, stallId, daysFrom ?? from, to),
     fundBalances(db, stallId, range),
   ]);
-  let closingCents = totals.openingCents;
+  let closingCents = totals.closingCents - sum(rows.map(netOf));
   const days = rows.map(row => {
     const openingCents = closingCents;
     closingCents += netOf(row);
     return {...row, openingCents, closingCents};
   });
-  return {...cashFlow.parse(totals), days};
+  return {...cashFlow.parse(totals), daysFrom, days};
 }

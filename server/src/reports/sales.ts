@@ -6,6 +6,7 @@ import {
   type SalesDay,
 } from '@steelyard/ledger';
 import {boundsOf, type Range} from '../books/range';
+import {totalsBetween} from '../books/totals';
 import {statement, type Db} from '../db/sql';
 
 const selectDays = statement<SalesDay>(`
@@ -23,8 +24,7 @@ const selectProducts = statement<ProductRow>(`
   SELECT p.id AS "productId", p.name, p.unit, sold.qty_milli AS "qtyMilli", sold.net_cents AS "netCents"
   FROM (
     SELECT product_id, sum(qty_milli) AS qty_milli, sum(net_cents) AS net_cents
-    FROM product_days
-    WHERE stall_id = $1 AND day BETWEEN $2 AND $3
+    FROM ${totalsBetween('product_days', 'stall_id = $1')}
     GROUP BY product_id
   ) sold
   JOIN products p ON p.stall_id = $1 AND p.id = sold.product_id

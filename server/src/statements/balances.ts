@@ -1,13 +1,15 @@
 import {endOf, oldestFirst, startOf, type LineKey} from '../books/order';
 import {boundsOf, type Range} from '../books/range';
+import {totalsAfter} from '../books/totals';
 import {statement, type Db} from '../db/sql';
 import {towardBalance, type Subject} from './subject';
 
 // Only a part of a day is summed line by line.
 const subjectSince = statement<{cents: number}>(`
   SELECT coalesce(sum(cents), 0) AS cents FROM (
-    SELECT cents FROM day_totals
-    WHERE stall_id = $1 AND subject_id = $2 AND day >= $3 AND (day > $3 OR $4::timestamptz = '-infinity')
+    SELECT cents FROM ${totalsAfter('day_totals', 'stall_id = $1 AND subject_id = $2', '$3::date')}
+    UNION ALL
+    SELECT cents FROM day_totals WHERE stall_id = $1 AND subject_id = $2 AND day = $3 AND $4::timestamptz = '-infinity'
     UNION ALL
     SELECT cents FROM postings
     WHERE stall_id = $1 AND subject_id = $2 AND day = $3 AND (at, place, seq, n) >= ($4, $5, $6, $7)

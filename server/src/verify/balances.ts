@@ -1,3 +1,4 @@
+import {monthOf} from '../books/totals';
 import {nilId} from '../db/sql';
 import {comparison, type Check} from './check';
 import {
@@ -9,6 +10,7 @@ import {
 } from './names';
 
 const ofPart = (part: string) => `sum(cents) FILTER (WHERE part = '${part}')`;
+const monthName = "to_char(t.month, 'YYYY-MM')";
 
 /** Each stored balance and total, against the lines that it sums. */
 export const balanceChecks: Check[] = [
@@ -108,6 +110,27 @@ export const balanceChecks: Check[] = [
       'SELECT day, product_id, own_milli FROM product_days WHERE stall_id = $1',
     books:
       'SELECT day, product_id, qty_milli FROM stock_moves WHERE stall_id = $1 AND truckload_id IS NULL',
+  }),
+  // The days that these two sum are checked above.
+  comparison({
+    keys: 'subject_id, month, book, part',
+    figures: {'month total': 'cents'},
+    name: `concat_ws(' ', t.book, ${subjectName(`nullif(t.subject_id, '${nilId}')`)}, '(' || t.part || ') in', ${monthName})`,
+    stored:
+      'SELECT subject_id, month, book, part, cents FROM month_totals WHERE stall_id = $1',
+    books: `SELECT subject_id, ${monthOf('day')}, book, part, cents FROM day_totals WHERE stall_id = $1`,
+  }),
+  comparison({
+    keys: 'month, product_id',
+    figures: {
+      'quantity sold': 'qty',
+      'sales total': 'cents',
+      'change in own stock': 'qty',
+    },
+    name: `${productName('t.product_id')} || ' in ' || ${monthName}`,
+    stored:
+      'SELECT month, product_id, qty_milli, net_cents, own_milli FROM product_months WHERE stall_id = $1',
+    books: `SELECT ${monthOf('day')}, product_id, qty_milli, net_cents, own_milli FROM product_days WHERE stall_id = $1`,
   }),
   comparison({
     keys: 'stall_id',

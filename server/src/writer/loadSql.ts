@@ -5,6 +5,7 @@ import type {
   StandingSettlement,
 } from '@steelyard/ledger';
 import {isVoided} from '../books/records';
+import {totalsAfter} from '../books/totals';
 import {nilId, statement} from '../db/sql';
 import {asMoment} from '../records/rows';
 import {selectTruckloads} from '../truckloads/rows';
@@ -121,14 +122,14 @@ export const staff = statement<{id: string}>(
 // In any time zone, a line's day lies between these, counted from its moment's date.
 // So only those days are read line by line, and all later ones from their totals.
 const dateOfMoment = "($3::timestamptz AT TIME ZONE 'UTC')::date";
-const soonAfter = `day BETWEEN ${dateOfMoment} - 2 AND ${dateOfMoment} + 3 AND at > $3`;
-const onLaterDays = `day > ${dateOfMoment} + 3`;
+const lastNearDay = `${dateOfMoment} + 3`;
+const soonAfter = `day BETWEEN ${dateOfMoment} - 2 AND ${lastNearDay} AND at > $3`;
 
 export const cashMovedSince = statement<{subject: string; units: number}>(`
   SELECT subject, sum(cents) AS units FROM unnest($2::uuid[]) named (subject), LATERAL (
     SELECT cents FROM postings WHERE stall_id = $1 AND subject_id = subject AND ${soonAfter}
     UNION ALL
-    SELECT cents FROM day_totals WHERE stall_id = $1 AND subject_id = subject AND ${onLaterDays} OFFSET 0) moved
+    SELECT cents FROM ${totalsAfter('day_totals', 'stall_id = $1 AND subject_id = subject', lastNearDay)} OFFSET 0) moved
   GROUP BY 1`);
 
 /** Takes the products in $2 and the truckloads in $4. */
@@ -137,7 +138,7 @@ export const stockMovedSince = statement<{subject: string; units: number}>(`
     SELECT qty_milli FROM stock_moves
     WHERE stall_id = $1 AND product_id = named.id AND truckload_id IS NULL AND ${soonAfter}
     UNION ALL
-    SELECT own_milli FROM product_days WHERE stall_id = $1 AND product_id = named.id AND ${onLaterDays} OFFSET 0) moved
+    SELECT own_milli FROM ${totalsAfter('product_days', 'stall_id = $1 AND product_id = named.id', lastNearDay)} OFFSET 0) moved
   GROUP BY named.id
   UNION ALL
   SELECT product_id || '/' || truckload_id, sum(qty_milli) FROM stock_moves

@@ -5,7 +5,7 @@ import {
   type WorkingSet,
 } from '@steelyard/ledger';
 import type {PoolClient} from 'pg';
-import {saveRows} from './saveSql';
+import {saveRows} from './saveRows';
 
 const recordRow = (entry: Entry, requestHash: string) => ({
   id: entry.id,

@@ -58,7 +58,7 @@ describe(`after ${records} records from seed ${seed}`, () => {
 
   test('the honest stall has the cash in its drawers, and none short on any day', async () => {
     const {items} = await world.read('/fund-accounts');
-    const {days} = await world.read('/reports/profit-and-loss');
+    const {days} = await world.read('/reports/profit-and-loss?from=2000-01-01');
     expect(items.map(({balanceCents}) => balanceCents)).toEqual(
       items.map(({id}) => world.cash.at(id)),
     );

@@ -106,6 +106,7 @@ stallCase('profit and loss has every line, in all and by day', async s => {
     cashShortCents: 100,
     writeOffCents: 50,
     profitCents: 2090,
+    daysFrom: '2026-12-08',
   });
   expect(columns(days, 'day', 'profitCents')).toEqual([
     [jan(6), 1980],
@@ -116,6 +117,66 @@ stallCase('profit and loss has every line, in all and by day', async s => {
     days: [],
   });
 });
+
+stallCase('a range of several months counts each of its days once', async s => {
+  const days = [
+    '09-30',
+    '10-01',
+    '10-31',
+    '11-01',
+    '11-15',
+    '12-07',
+    '12-08',
+    '12-31',
+  ]
+    .map(day => `2026-${day}`)
+    .concat(jan(1), jan(7));
+  const centsOn = day => 100 * 2 ** days.indexOf(day);
+  const sum = some => some.reduce((cents, day) => cents + centsOn(day), 0);
+  for (const day of days) {
+    s.sellForCash(centsOn(day), {occurredAt: `${day}T05:00:00+08:00`});
+  }
+  for (const from of ['', ...days]) {
+    for (const to of ['', ...days.filter(day => day >= from)]) {
+      const query = new URLSearchParams({...(from && {from}), ...(to && {to})});
+      const report = name => s.get(`/reports/${name}?${query}`);
+      const untilEnd = days.filter(day => !to || day <= to);
+      const cents = sum(untilEnd.filter(day => day >= from));
+      expect([
+        `${query}`,
+        await report('daily-sales'),
+        await report('profit-and-loss'),
+        await report('fund-balances'),
+      ]).toMatchObject([
+        `${query}`,
+        {totalCents: cents, products: [{netCents: cents}]},
+        {salesCents: cents},
+        {receiptsCents: cents, closingCents: sum(untilEnd)},
+      ]);
+    }
+  }
+});
+
+stallCase(
+  'with no start, cash close and profit total all days and list the last 31',
+  async s => {
+    for (const day of ['2026-12-07', '2026-12-08', jan(7)]) {
+      s.sellForCash(100, {occurredAt: `${day}T05:00:00+08:00`});
+    }
+    expect(await s.get('/reports/cash-close')).toMatchObject({
+      openingCents: 0,
+      receiptsCents: 300,
+      daysFrom: '2026-12-08',
+      days: [{day: '2026-12-08', openingCents: 100}, {closingCents: 300}],
+    });
+    expect(await s.get('/reports/profit-and-loss')).toMatchObject({
+      salesCents: 300,
+      days: [{day: '2026-12-08'}, {day: jan(7)}],
+    });
+    const {days} = await s.get('/reports/profit-and-loss?from=2026-01-01');
+    expect(days).toHaveLength(3);
+  },
+);
 
 stallCase(
   'the truckload report totals every page, and leaves out own truckloads',

@@ -23,6 +23,10 @@ const tamperings = {
     'the last ticket number of 2027-01-07',
   'UPDATE product_days SET qty_milli = 0':
     'the quantity sold of "Cabbage" on 2027-01-06',
+  "DELETE FROM month_totals WHERE book = 'fund'":
+    'the month total of fund "Cash" (receipt) in 2027-01',
+  'UPDATE product_months SET net_cents = 0':
+    'the sales total of "Cabbage" in 2027-01',
   'UPDATE items SET open_cents = 0':
     'the settled part of ticket 1 of 2027-01-07',
   'UPDATE items SET standing_cents = standing_cents + 1, open_cents = open_cents + 1':

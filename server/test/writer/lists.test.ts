@@ -94,3 +94,20 @@ test('an expense is found among the receipts', async () => {
   expect(await amounts('category=daily')).toEqual([5]);
   expect(await amounts('kind=receipt')).toEqual([6000, 6000, 1000]);
 });
+
+test('a search that fits several customers lists all their tickets, newest first', async () => {
+  const namesakes = [];
+  for (const name of ['Li one', 'Li two', 'Li three']) {
+    namesakes.push(await post('/contacts', {kind: 'customer', name}));
+  }
+  const sold = [];
+  for (const [index, who] of [1, 2, 1, 0, 2, 0, 0, 0, 0].entries()) {
+    const {id} = await post('/tickets', {
+      ...stall.ticket(),
+      customerId: namesakes[who].id,
+      occurredAt: `2026-03-${10 + index}T05:00:00+08:00`,
+    });
+    sold.unshift(id);
+  }
+  expect(await listed('/tickets?q=li', 'id')).toEqual(sold);
+});
