@@ -4,12 +4,18 @@ import path from 'node:path';
 const onPath = (process.env.PATH ?? '')
   .split(path.delimiter)
   .flatMap(folder =>
-    ['chromium', 'chromium-browser'].map(name => path.join(folder, name)),
+    ['chromium-headless-shell', 'chromium', 'chromium-browser'].map(name =>
+      path.join(folder, name),
+    ),
   )
   .find(file => existsSync(file));
 
 /** `CHROMIUM` names the browser; else the one on PATH is taken, and failing that Playwright's own. */
-export const launchOptions = {executablePath: process.env.CHROMIUM ?? onPath};
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM ?? onPath,
+  // With no graphics card, imitating one costs more than drawing without it.
+  args: ['--disable-gpu'],
+};
 
 export const webDir = path.resolve(__dirname, '../../app/build/web');
 
