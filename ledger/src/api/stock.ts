@@ -23,7 +23,6 @@ export const moveReasons = [
   'transfer_out',
   'stocktake',
 ] as const;
-export type MoveReason = (typeof moveReasons)[number];
 
 export const stockMove = z.object({
   id: z.string(),

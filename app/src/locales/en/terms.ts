@@ -3,7 +3,6 @@ export const terms = {
   product: 'Product',
   quantity: 'Quantity',
   unit: 'Unit',
-  unitPrice: 'Unit price',
   truckload: 'Truckload',
   fundAccount: 'Fund account',
   commission: 'Commission',

@@ -5,7 +5,6 @@ export const terms: Chinese['terms'] = {
   product: '商品',
   quantity: '数量',
   unit: '单位',
-  unitPrice: '单价',
   truckload: '车次',
   fundAccount: '资金账户',
   commission: '代卖费',

@@ -143,7 +143,6 @@ export function totalsOf(draft: TicketDraft) {
   const leftCents = totalCents - paidCentsOf(payments);
   return {goodsCents, discountCents, totalCents, payments, leftCents};
 }
-export type Totals = ReturnType<typeof totalsOf>;
 
 /** The round sums that a buyer asks for: 646.53 becomes 646, 645 or 640. */
 export const roundTotals = (goodsCents: number): number[] =>
