@@ -52,7 +52,7 @@ export async function addressesIn({stall, staff, accountIds}: Sample) {
   const params: Record<string, Record<string, string>> = {
     AddressBook: {kind: 'customer'},
     Import: {list: 'contacts'},
-    OpeningForm: {accountId: accountIds.cash},
+    OpeningForm: {accountId: accountIds.owner},
     ReceiptForm: {contactId: ticket.customerId},
     ReportRecords: {list: 'ticket', from: ticket.day, to: ticket.day},
     WriteOffForm: {contactId: ticket.customerId},

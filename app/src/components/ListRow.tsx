@@ -44,31 +44,34 @@ export function ListRow({
   };
   return (
     <ListItem {...pressable}>
-      {icon && <Icon name={icon} color={tone ?? 'accent'} />}
-      <View style={styles.body}>
-        <Text bold tone={tone} struck={struck} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text size="small" tone="muted">
-            {subtitle}
+      <View style={styles.parts}>
+        {icon && <Icon name={icon} color={tone ?? 'accent'} />}
+        <View style={styles.body}>
+          <Text bold tone={tone} struck={struck} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text size="small" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {value ? (
+          <Text tone="muted" align="right" style={styles.value}>
+            {value}
           </Text>
         ) : null}
-        {children}
+        {right ? <View style={styles.right}>{right}</View> : null}
+        {chevron && <Icon name="chevron-right" />}
       </View>
-      {value ? (
-        <Text tone="muted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {right ? <View style={styles.right}>{right}</View> : null}
-      {chevron && <Icon name="chevron-right" />}
     </ListItem>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   selected: {backgroundColor: colors.selected},
+  parts: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12},
   body: {flex: 1, gap: 2},
   value: {maxWidth: '45%'},
   right: {alignItems: 'flex-end', gap: 2, maxWidth: '60%'},

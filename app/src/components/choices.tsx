@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {radius, space, themedStyles} from '../theme';
+import {hasKeyboard} from '../utils/platform';
 import {Row, type Action} from './buttons';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -88,8 +89,12 @@ export function Chips<Value>({
   value,
   onChange,
 }: ChoiceProps<Value> & {label: string}) {
+  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={useStyles().chips}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, hasKeyboard && styles.wrapped]}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -103,9 +108,18 @@ export function Chips<Value>({
   );
 }
 
-/** One line of chips and date filters, which scrolls sideways when it is too long. */
-export function FilterBar({children}: {children: ReactNode}) {
+interface FilterBarProps {
+  /** It scrolls on a computer too. */
+  oneLine?: boolean;
+  children: ReactNode;
+}
+
+/** Chips and date filters. Too many scroll sideways under a thumb, and wrap for a mouse, which can't do that. */
+export function FilterBar({oneLine, children}: FilterBarProps) {
   const styles = useStyles();
+  if (hasKeyboard && !oneLine) {
+    return <View style={[styles.chips, styles.wrapped]}>{children}</View>;
+  }
   return (
     <ScrollView
       horizontal
@@ -126,27 +140,33 @@ export function Choice<Value>({
   disabled,
 }: ChoiceProps<Value> & {label: string; disabled?: boolean}) {
   const styles = useStyles();
+  const buttons = options.map(option => {
+    const chosen = option.value === value;
+    return (
+      <Touchable
+        key={String(option.value)}
+        role="radio"
+        aria-checked={chosen}
+        disabled={disabled}
+        onPress={() => onChange(option.value)}
+        style={[styles.choice, chosen && styles.filled]}>
+        <Text bold={chosen} align="center" style={chosen && styles.onFilled}>
+          {option.label}
+        </Text>
+      </Touchable>
+    );
+  });
   return (
     <Row role="radiogroup" aria-label={label}>
-      {options.map(option => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.choice, chosen && styles.filled]}>
-            <Text
-              bold={chosen}
-              align="center"
-              style={chosen && styles.onFilled}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {buttons.length === 4 ? (
+        // Where four don't fit they stand two and two, not three and a long one.
+        <>
+          <Row style={styles.pair}>{buttons.slice(0, 2)}</Row>
+          <Row style={styles.pair}>{buttons.slice(2)}</Row>
+        </>
+      ) : (
+        buttons
+      )}
     </Row>
   );
 }
@@ -168,19 +188,21 @@ const useStyles = themedStyles(colors => ({
   underlined: {borderColor: colors.primary},
   filterBar: {flexGrow: 0, flexShrink: 0},
   chips: {flexDirection: 'row', columnGap: space.sm},
+  wrapped: {flexWrap: 'wrap', maxWidth: '100%'},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     minHeight: 36,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   chosen: {borderColor: colors.primary, backgroundColor: colors.selected},
+  pair: {flexGrow: 1, maxWidth: '100%'},
   choice: {
     flexGrow: 1,
     maxWidth: '100%',

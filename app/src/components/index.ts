@@ -28,4 +28,5 @@ export * from './states';
 export * from './tables';
 export * from './Text';
 export * from './ToggleRow';
+export * from './TotalCard';
 export * from './Touchable';

@@ -66,7 +66,6 @@ function elementsTheme(mode: Mode) {
         rightIconContainerStyle: {paddingRight: 0},
       },
       ListItem: {
-        pad: 12,
         containerStyle: {
           minHeight: 56,
           paddingVertical: space.md,

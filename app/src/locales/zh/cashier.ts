@@ -62,7 +62,7 @@ export const cashier: Chinese['cashier'] = {
   roundTo: '抹零到 {{amount}}',
   roundOffRest: '抹掉零头 {{amount}}',
   roundedOff: '抹零 {{amount}}',
-  roundOffWaits: '同时保存的抹零 {{amount}} 会在这一笔之后发送。',
+  roundOffWaits: '同时保存的抹零 {{amount}} 会在这一笔之后同步。',
   willPay: '这笔款将抵付',
   earlierDebt: '此前欠款',
   inFull: '付清',

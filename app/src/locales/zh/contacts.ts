@@ -24,7 +24,7 @@ export const contacts: Chinese['contacts'] = {
     owesUs: '欠我们',
     weOwe: '我们欠',
     prepaid: '有预存',
-    clear: '两清',
+    clear: '无欠款',
   },
   sinceToday: '今天起',
   days_other: '{{count}} 天',

@@ -1,8 +1,8 @@
 import type {Chinese} from '../types';
 
 export const purchasing: Chinese['purchasing'] = {
-  new: '新建进货',
-  correct: '更正进货单',
+  new: '新增进货',
+  correct: '修改进货单',
   lookup: '进货查询',
   type: '类型',
   types: {own: '自营进货', consignment: '代卖入库'},

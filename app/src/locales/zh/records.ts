@@ -32,7 +32,7 @@ export const records: Chinese['records'] = {
       account: '账户余额',
       product: '总成本',
     },
-    hint: '填写停用旧账本时的数字，不算收入，也不算支出。',
+    hint: '停用旧账本时的数字，不算收入或支出。',
     minusHint: '如果方向相反，请在前面加负号。',
     truckloadLabel: '期初',
     truckloadHint: '这笔余额会记成一个车次，以后按这个车次付款。',

@@ -10,10 +10,10 @@ export const sales: Chinese['sales'] = {
   searchHint: '客户、单号或小票码',
   state: '状态',
   soldIn: '销售额：{{range}}',
-  ticketCount_other: '{{count}}单',
+  ticketCount_other: '{{count}} 单',
   noneToday: '今天还没开单',
   noneThen: '这些天没有销售单',
-  noneHint: '点左下角的圆按钮开单。',
+  noneHint: '点左下角的圆形按钮开单。',
   noMatch: '没有符合的销售单',
   searchAllDays: '在全部日期里找',
 
@@ -25,7 +25,7 @@ export const sales: Chinese['sales'] = {
   inCredit: '预存 {{amount}}',
   repriced: '单价已按这位客户更新。',
 
-  goods: '货品',
+  goods: '商品',
   findGoods: '找货',
   findGoodsHint: '找货：名称或拼音首字母',
   noProducts: '还没有可卖的商品。',
@@ -34,7 +34,7 @@ export const sales: Chinese['sales'] = {
   noLines: '请先选货。',
 
   lines: '明细',
-  lineCount_other: '共{{count}}项',
+  lineCount_other: '共 {{count}} 项',
   figures: {
     qty: '数量',
     price: '单价',
@@ -43,9 +43,9 @@ export const sales: Chinese['sales'] = {
     tare: '每件皮重',
   },
   weigh: '过磅',
-  net: '净重{{qty}}{{unit}}，金额{{amount}}',
-  inStock: '库存{{stock}}',
-  beyondStock: '库存只有{{stock}}',
+  net: '净重 {{qty}} {{unit}}，金额 {{amount}}',
+  inStock: '库存 {{stock}}',
+  beyondStock: '库存只有 {{stock}}',
   outOfStock: '已无库存：{{stock}}',
   removeLine: '删除此项',
   putBack: '撤销删除{{name}}',
@@ -54,7 +54,7 @@ export const sales: Chinese['sales'] = {
   nextFigure: '下一项：{{figure}}',
 
   discount: '优惠',
-  off: '已优惠{{amount}}',
+  off: '已优惠 {{amount}}',
   roundTo: '抹零到',
   payment: '付款方式',
   payCashier: '待收款',

@@ -18,7 +18,7 @@ export const stock: Chinese['stock'] = {
   products: {
     title: '商品管理',
     add: '添加商品',
-    edit: '修改商品',
+    edit: '编辑商品',
     all: '全部商品',
     inUse: '在用',
     none: '还没有商品',

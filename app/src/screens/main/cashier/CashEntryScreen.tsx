@@ -45,7 +45,8 @@ function Facts({entry, roundOff}: Props) {
   const {kind, contactId, truckloadId, returnedCents} = entry;
   const isTransfer = kind === 'transfer';
   return (
-    <Card title={t(`cashCategories.${entry.category}`)}>
+    <Card
+      title={isTransfer ? undefined : t(`cashCategories.${entry.category}`)}>
       <EntryAmount entry={entry} size="figure" />
       <SubjectFacts contactId={contactId} truckloadId={truckloadId} />
       <AccountFact

@@ -40,7 +40,9 @@ export default function ContactsScreen({
         top={
           <SearchBox
             label={t('common.search')}
-            placeholder={t('common.searchHint')}
+            placeholder={t(
+              shown === 'staff' ? 'stock.searchHint' : 'common.searchHint',
+            )}
             value={typed}
             onChange={setTyped}
           />

@@ -1,8 +1,7 @@
 import {formatCents, type Contact, type ContactKind} from '@steelyard/ledger';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Amount, Card, Row, Text} from '../../../components';
+import {TotalCard} from '../../../components';
 import {totalsOf} from './balances';
 
 interface Props {
@@ -25,23 +24,12 @@ export function SegmentTotal({kind, contacts}: Props) {
     owing: withBalance,
     all: contacts.length,
   });
+  const offset = t('contacts.afterOffset', {amount: formatCents(offsetCents)});
   return (
-    <Card>
-      <View role="group" aria-label={t('common.total')}>
-        <Row style={styles.spread}>
-          <Text bold>{label}</Text>
-          <Amount cents={Math.abs(netCents)} size="figure" />
-        </Row>
-        <Text size="caption" tone="muted">
-          {count}
-          {offsetCents > 0 &&
-            ` · ${t('contacts.afterOffset', {amount: formatCents(offsetCents)})}`}
-        </Text>
-      </View>
-    </Card>
+    <TotalCard
+      label={label}
+      note={offsetCents > 0 ? `${count} · ${offset}` : count}
+      cents={Math.abs(netCents)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  spread: {justifyContent: 'space-between', rowGap: 0},
-});

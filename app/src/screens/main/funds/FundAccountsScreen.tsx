@@ -1,12 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {
-  Amount,
-  Card,
-  Fact,
-  Group,
-  RoundButton,
-  Screen,
-} from '../../../components';
+import {Group, RoundButton, Screen, TotalCard} from '../../../components';
 import {useCanOpen, type RouteProps} from '../../../navigation';
 import {useAccounts} from '../../../store/hooks';
 import {AccountRow} from './AccountRow';
@@ -33,14 +26,12 @@ export default function FundAccountsScreen({
           />
         )
       }>
-      <Card>
-        <Fact
-          label={t(
-            canOpen('FundAccountForm') ? 'common.total' : 'funds.totalShown',
-          )}
-          value={<Amount size="figure" cents={totalCents(accounts)} />}
-        />
-      </Card>
+      <TotalCard
+        label={t(
+          canOpen('FundAccountForm') ? 'common.total' : 'funds.totalShown',
+        )}
+        cents={totalCents(accounts)}
+      />
       <Group>{rows(true)}</Group>
       <Group title={t('funds.inactive')}>{rows(false)}</Group>
     </Screen>

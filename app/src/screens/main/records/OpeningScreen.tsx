@@ -39,10 +39,15 @@ function OpeningCard({
 
 export default function OpeningScreen({route}: RouteProps<'Opening'>) {
   const {t} = useTranslation();
+  const loaded = useRecord('opening', route.params.id);
   return (
     <RecordScreen
-      title={t('recordKinds.opening')}
-      loaded={useRecord('opening', route.params.id)}
+      title={t(
+        loaded.record?.productId
+          ? 'contacts.opening.title.productId'
+          : 'recordKinds.opening',
+      )}
+      loaded={loaded}
       voidHint={t('records.opening.voidHint')}>
       {opening => <OpeningCard {...opening} />}
     </RecordScreen>

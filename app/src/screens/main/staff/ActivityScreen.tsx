@@ -87,18 +87,20 @@ export default function ActivityScreen({
             <RangeFilter allowAll value={range} onChange={setRange} />
             <PersonFilter names={names} value={userId} onChange={setUserId} />
           </FilterBar>
-          <Chips
-            label={t('staff.activity.kind')}
-            options={[
-              {value: undefined, label: t('common.all')},
-              ...activityKinds.map(value => ({
-                value,
-                label: t(`staff.activity.kinds.${value}`),
-              })),
-            ]}
-            value={kind}
-            onChange={setKind}
-          />
+          <FilterBar>
+            <Chips
+              label={t('staff.activity.kind')}
+              options={[
+                {value: undefined, label: t('common.all')},
+                ...activityKinds.map(value => ({
+                  value,
+                  label: t(`staff.activity.kinds.${value}`),
+                })),
+              ]}
+              value={kind}
+              onChange={setKind}
+            />
+          </FilterBar>
         </>
       }>
       <List

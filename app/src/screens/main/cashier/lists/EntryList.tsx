@@ -1,20 +1,22 @@
 import type {CashCategory, CashKind} from '@steelyard/ledger';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   Amount,
   Chips,
   Empty,
-  Fact,
   FilterBar,
   List,
   Notice,
   PickerChip,
   RangeFilter,
+  Row,
+  SectionTitle,
 } from '../../../../components';
 import {useOpenedId} from '../../../../navigation';
 import {useContacts, useRecords, useToday} from '../../../../store/hooks';
+import {space} from '../../../../theme';
 import type {DayRange} from '../../../../utils';
 import {categoriesOf, standingCents} from '../entries';
 import {EntryRow} from './EntryRow';
@@ -107,14 +109,12 @@ export function EntryList({
         <>
           {children}
           <View>
-            <Fact
-              strong
-              label={t(`cashier.history.${kind}`)}
-              value={
-                isWhole &&
-                !isTransfer && <Amount cents={standingCents(items)} />
-              }
-            />
+            <Row style={styles.heading}>
+              <SectionTitle>{t(`cashier.history.${kind}`)}</SectionTitle>
+              {isWhole && !isTransfer && (
+                <Amount cents={standingCents(items)} />
+              )}
+            </Row>
             {filters}
           </View>
           {partial && <Notice message={t('cashier.partial')} />}
@@ -130,3 +130,11 @@ export function EntryList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    paddingRight: space.lg,
+  },
+});

@@ -9,6 +9,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  Card,
   Group,
   MoneyField,
   Notice,
@@ -126,12 +127,14 @@ export function Counting({form, preview, refresh, children}: Props) {
         ))}
       </Group>
       {!closed && (
-        <SwitchField
-          form={form}
-          name="shiftOnly"
-          label={t('cashier.settlement.shiftOnly')}
-          hint={t('cashier.settlement.shiftOnlyHint')}
-        />
+        <Card>
+          <SwitchField
+            form={form}
+            name="shiftOnly"
+            label={t('cashier.settlement.shiftOnly')}
+            hint={t('cashier.settlement.shiftOnlyHint')}
+          />
+        </Card>
       )}
       {lines.map(line => (
         <AccountCard key={line.accountId} line={line}>

@@ -24,7 +24,7 @@ export function SettlementRow({
         title={t(`cashier.settlement.${closesDay ? 'ofDay' : 'ofShift'}`, {
           day: dates.date(day),
         })}
-        subtitle={`${cashier ?? t('roles.cashier')} · ${dates.moment(closedAt)}`}
+        subtitle={`${dates.moment(closedAt)}\n${cashier ?? t('roles.cashier')}`}
         struck={Boolean(voided)}
         selected={id === useOpenedId()}
         onPress={() => navigation.navigate('Settlement', {id})}

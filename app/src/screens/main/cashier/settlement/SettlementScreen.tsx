@@ -7,6 +7,7 @@ import {
   Fact,
   Loaded,
   Notice,
+  Row,
   Text,
 } from '../../../../components';
 import type {RouteProps} from '../../../../navigation';
@@ -107,12 +108,14 @@ export default function SettlementScreen({route}: RouteProps<'Settlement'>) {
             title={t(`cashier.settlement.${closesDay ? 'ofDay' : 'ofShift'}`, {
               day: dates.date(day),
             })}>
+            <Row>
+              {differencesOf(lines).map(cents => (
+                <Difference key={cents} cents={cents} />
+              ))}
+            </Row>
             {data && (
               <Fact label={t('roles.cashier')} value={data.cashierName} />
             )}
-            {differencesOf(lines).map(cents => (
-              <Difference key={cents} large cents={cents} />
-            ))}
             {mayVoid && keepsClosed && (
               <Text size="small" tone="muted">
                 {t('cashier.settlement.reopenHint')}

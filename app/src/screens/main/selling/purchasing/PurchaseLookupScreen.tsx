@@ -30,6 +30,7 @@ export default function PurchaseLookupScreen({
       scroll={false}
       top={
         <FilterBar>
+          <RangeFilter allowAll value={range} onChange={setRange} />
           <ProductFilter value={productId} onChange={setProductId} />
           <PickerChip
             icon="account-outline"
@@ -40,7 +41,6 @@ export default function PurchaseLookupScreen({
             value={contactId}
             onChange={setContactId}
           />
-          <RangeFilter allowAll value={range} onChange={setRange} />
         </FilterBar>
       }>
       <PurchaseList {...{productId, contactId, ...range}} />

@@ -2,7 +2,7 @@ import type {Purchase} from '@steelyard/ledger';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
+  Chip,
   Chips,
   FilterBar,
   RoundButton,
@@ -30,8 +30,8 @@ export default function PurchasingScreen() {
             value={type}
             onChange={setType}
           />
-          <Button
-            kind="clear"
+          <Chip
+            icon="truck-outline"
             label={t('purchasing.truckloads.title')}
             onPress={() => navigation.navigate('Truckloads')}
           />

@@ -23,6 +23,7 @@ export default function TruckloadsScreen() {
       scroll={false}
       top={
         <FilterBar>
+          <RangeFilter allowAll value={range} onChange={setRange} />
           <Chips<typeof status>
             label={t('common.show')}
             options={[
@@ -41,7 +42,6 @@ export default function TruckloadsScreen() {
             value={consignorId}
             onChange={setConsignorId}
           />
-          <RangeFilter allowAll value={range} onChange={setRange} />
         </FilterBar>
       }>
       <TruckloadList

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Amount, Card, Row, Text} from '../../../../components';
+import {TotalCard} from '../../../../components';
 import {skip, useRead, useSalesDay, useToday} from '../../../../store/hooks';
 import {useDates, type DayRange} from '../../../../utils';
 
@@ -15,19 +14,11 @@ export function SalesTotal({range}: {range: DayRange}) {
   const sales = isToday ? held : data;
   return (
     sales && (
-      <Card>
-        <Row>
-          <View style={styles.label}>
-            <Text bold>{t('sales.soldIn', {range: dates.range(range)})}</Text>
-            <Text size="small" tone="muted">
-              {t('sales.ticketCount', {count: sales.ticketCount})}
-            </Text>
-          </View>
-          <Amount size="figure" cents={sales.totalCents} />
-        </Row>
-      </Card>
+      <TotalCard
+        label={t('sales.soldIn', {range: dates.range(range)})}
+        note={t('sales.ticketCount', {count: sales.ticketCount})}
+        cents={sales.totalCents}
+      />
     )
   );
 }
-
-const styles = StyleSheet.create({label: {flexGrow: 1, flexShrink: 1}});

@@ -86,6 +86,7 @@ export default function StockLogScreen({
       scroll={false}
       top={
         <FilterBar>
+          <RangeFilter allowAll value={range} onChange={setRange} />
           <ProductFilter
             value={productId}
             onChange={id => navigation.setParams({productId: id})}
@@ -98,7 +99,6 @@ export default function StockLogScreen({
             value={truckloadId}
             onChange={id => navigation.setParams({truckloadId: id})}
           />
-          <RangeFilter allowAll value={range} onChange={setRange} />
         </FilterBar>
       }>
       <List

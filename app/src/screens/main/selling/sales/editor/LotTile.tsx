@@ -5,7 +5,8 @@ import {radius, space, themedStyles} from '../../../../../theme';
 import type {Tile} from '../draft/tiles';
 import {useSource} from '../words';
 
-const mostCharsSetLarge = 5;
+/** Nearly every Chinese name fits in the larger type. So few others do that they would look odd. */
+const setLarge = /^[\u4e00-\u9fff].{0,4}$/;
 
 interface Props extends Tile {
   width: number;
@@ -31,7 +32,7 @@ export const LotTile = memo(({name, width, height, onPick, ...tile}: Props) => {
       ]}>
       <Text
         bold
-        size={name.length > mostCharsSetLarge ? 'small' : 'body'}
+        size={setLarge.test(name) ? 'body' : 'small'}
         numberOfLines={source.length > 1 ? 1 : 2}
         tone={tile.qty === '0' ? 'muted' : 'text'}
         style={styles.name}>

@@ -67,7 +67,7 @@ export function RecentCustomers({recent, spread, customerId, onPick}: Props) {
           </Touchable>
         ))
       ) : (
-        <FilterBar>
+        <FilterBar oneLine>
           {recent.map(({id, name}) => (
             <Chip key={id} label={name} onPress={() => onPick(id)} />
           ))}
