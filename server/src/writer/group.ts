@@ -6,6 +6,8 @@ import {
   type WorkingSet,
 } from '@steelyard/ledger';
 import type {PoolClient} from 'pg';
+import type {Logger} from 'pino';
+import {refusalOf} from '../http/failure';
 import {loadNamed, nameTasks, type Locked, type Task} from './load';
 import {lockStalls, type Posted} from './loadSql';
 import {Named} from './named';
@@ -81,6 +83,7 @@ function postTask(
   context: Context,
   {command}: Task,
   known: Map<string, Posted>,
+  log: Logger,
 ): Result {
   const {userId} = context.author;
   const hash = requestHash(command);
@@ -93,10 +96,8 @@ function postTask(
     );
     return entries;
   } catch (error) {
-    if (error instanceof Refusal) {
-      return error;
-    }
-    throw error;
+    // `post` has undone its changes, so even a fault of ours stops this record alone.
+    return refusalOf(error, log);
   }
 }
 
@@ -109,6 +110,7 @@ export async function postGroup(
   stallId: string,
   tasks: Task[],
   now: string,
+  log: Logger,
 ): Promise<{outcomes: Outcome[]; stalls: {id: string; seq: number}[]}> {
   const {books, partner, known} = await lockAndLoad(tx, stallId, tasks, now);
   const touched = partner ? [books, partner.books] : [books];
@@ -119,7 +121,7 @@ export async function postGroup(
     const slice = tasks
       .slice(at, at + tasksPerSlice)
       .map(task =>
-        postTask({books, partner, now, author: task.author}, task, known),
+        postTask({books, partner, now, author: task.author}, task, known, log),
       );
     results.push(...slice);
     const earlier = saving;

@@ -127,7 +127,7 @@ export class Writer {
   }
 
   private async run(stallId: string, waiting: Waiting[]): Promise<void> {
-    const {db, now} = this.resources;
+    const {db, now, log} = this.resources;
     // What follows a failed task would be posted out of order.
     const group = waiting.filter(({job}) => !job.failed);
     if (group.length === 0) {
@@ -135,7 +135,7 @@ export class Writer {
     }
     try {
       const {outcomes, stalls} = await inTransaction(db, (tx, commit) =>
-        postGroup({tx, commit}, stallId, group, now().toISOString()),
+        postGroup({tx, commit}, stallId, group, now().toISOString(), log),
       );
       stalls.forEach(stall => this.news.tell(stall));
       group.forEach(({job}, index) => settle(job, outcomes[index]!));

@@ -3,8 +3,9 @@ import {openStall} from '@steelyard/dev';
 import {derivedId} from '@steelyard/ledger';
 import {verify} from '../../src/verify/verify';
 import {ok, testServer} from '../support';
+import {quiet} from '../support/databases';
 
-const server = testServer();
+const server = testServer({log: quiet});
 
 async function newStall() {
   const owner = await server.signIn();
@@ -79,3 +80,19 @@ test.each([3, 130])(
     );
   },
 );
+
+test('a ticket whose cost cannot be worked out leaves the rest of its batch alone', async () => {
+  const {post, ticket, ofCustomer, onTotalDebt} = await newStall();
+  const [{body: first}] = await post(ticket());
+  await server.db.query(
+    'UPDATE lots SET qty_milli = 0, last_cents = 1, last_milli = 0 WHERE stall_id = $1',
+    [first.stallId],
+  );
+  const receipt = () =>
+    ofCustomer('/cash-entries', {...onTotalDebt, amountCents: 100});
+  expect(await post(receipt(), ticket(), receipt())).toMatchObject([
+    {status: 201},
+    {status: 500, body: {code: 'internal'}},
+    {status: 201},
+  ]);
+});
