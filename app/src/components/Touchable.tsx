@@ -8,17 +8,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {size} from '../theme';
+import {useAimedPress} from './useAimedPress';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
 /** The ground of every control of our own: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({style, ...rest}: Props) {
+export function Touchable({style, onPress, ...rest}: Props) {
+  const press = useAimedPress(onPress);
   return (
     <Pressable
       role="button"
+      onPress={press}
       style={({pressed}) => [
         styles.target,
         style,

@@ -10,6 +10,7 @@ import {
 } from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
+import {useAimedPress} from './useAimedPress';
 
 export interface Action {
   label: string;
@@ -37,6 +38,7 @@ export function Button({
   grow,
 }: ButtonProps) {
   const colors = useColors();
+  const press = useAimedPress(() => onPress());
   const tone = danger ? 'error' : 'accent';
   const ink = kind === 'solid' ? 'onPrimary' : tone;
   return (
@@ -44,7 +46,7 @@ export function Button({
       type={kind}
       color={danger ? 'error' : 'primary'}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={press}
       loading={busy}
       loadingProps={{color: colors[ink], 'aria-hidden': true}}
       disabled={disabled}
