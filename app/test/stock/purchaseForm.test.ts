@@ -40,3 +40,14 @@ test('an own purchase may come without a truckload, but a consignment may not', 
     {path: ['truckload', 'label'], message: 'required'},
   ]);
 });
+
+test('a spare blank line does not hold up a purchase, but a half-filled one does', () => {
+  const line = weighed('486.5');
+  expect(check({lines: [line, emptyLine]}).data?.lines).toHaveLength(1);
+  expect(
+    check({lines: [line, {...emptyLine, qty: '5'}]}).error?.issues[0],
+  ).toMatchObject({path: ['lines', 1, 'productId']});
+  expect(check({lines: [emptyLine]}).error?.issues[0]).toMatchObject({
+    path: ['lines', 0, 'productId'],
+  });
+});

@@ -58,6 +58,14 @@ export function centsOf(line: LineValues): number {
   return lineCents(toMilli(qty), costCents);
 }
 
+/** Lines added at the end and left blank are none. The rest keep their places, by which faults are marked. */
+function withoutSpare(lines: LineValues[]): LineValues[] {
+  const lastBegun = lines
+    .map(line => Object.values(line).some(Boolean))
+    .lastIndexOf(true);
+  return lines.slice(0, Math.max(lastBegun, 0) + 1);
+}
+
 function toRequest({
   joinsId,
   truckload,
@@ -70,7 +78,7 @@ function toRequest({
     truckload: hasTruckload
       ? {...truckload, id: joinsId ?? truckload.id}
       : null,
-    lines: lines.map(line => ({
+    lines: withoutSpare(lines).map(line => ({
       ...line,
       qty: qtyOf(line),
       // As blank text, a missing cost is named along with the other faults, not after them.
