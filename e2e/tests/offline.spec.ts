@@ -144,10 +144,11 @@ test('after the close, one ticket waits for the Owner, and one goes to the next 
   const sales = new SalesPage(clerk);
   const {day} = await stall.read<{day: string}>('/settlements/preview');
   await stall.create('/settlements', {day, lines: []});
-  await sales.sell(cabbage('30'));
-  await expect(clerk.text('Waiting for an Owner')).toBeVisible();
-
   await sales.newTicket();
+  await sales.write(cabbage('30'));
+  await sales.save();
+  await expect(sales.saved).toContainText('Waiting for an Owner');
+
   await clerk.screen
     .getByRole('switch', {name: 'Enter for the next day'})
     .click();
@@ -155,6 +156,8 @@ test('after the close, one ticket waits for the Owner, and one goes to the next 
   await sales.save();
   await expect.poll(() => posted(stall)).toEqual([[1, 1000]]);
   await sales.open();
+  await expect(clerk.row(/Ticket 1 · for \d/)).toBeVisible();
+  await expect(clerk.text('Waiting for an Owner')).toBeVisible();
 
   await owner.row('1 record needs your approval').click();
   await expect(owner.text('Cabbage 30 jin × 2.00')).toBeVisible();

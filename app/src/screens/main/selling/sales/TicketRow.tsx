@@ -1,9 +1,9 @@
-import {formatCents, type LocalRecord} from '@steelyard/ledger';
+import {dayOf, formatCents, type LocalRecord} from '@steelyard/ledger';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Amount, ListRow, Text, TicketBadge} from '../../../../components';
 import {useNav} from '../../../../navigation';
-import {useLookup, useToday} from '../../../../store/hooks';
+import {useLookup, useStall, useToday} from '../../../../store/hooks';
 import {useDates} from '../../../../utils';
 import {SyncMark} from '../../sync';
 import {ticketName, useBuyerName} from './words';
@@ -19,7 +19,12 @@ export const TicketRow = memo(({ticket, selected}: Props) => {
   const dates = useDates();
   const products = useLookup('products');
   const {id, status, totalCents, occurredAt} = ticket;
-  const when = ticket.day === useToday() ? dates.time : dates.moment;
+  const clock = ticket.day === useToday() ? dates.time : dates.moment;
+  // Numbers start again each day, so one entered for the next day says so.
+  const when =
+    ticket.day > dayOf(occurredAt, useStall())
+      ? t('sync.forDay', {day: dates.date(ticket.day)})
+      : clock(occurredAt);
   const goods = new Set(
     ticket.lines.map(line => products.get(line.productId)?.name),
   );
@@ -28,7 +33,7 @@ export const TicketRow = memo(({ticket, selected}: Props) => {
     <SyncMark sync={ticket.sync}>
       <ListRow
         title={useBuyerName(ticket.customerId)}
-        subtitle={`${ticketName(ticket, t)} · ${when(occurredAt)}`}
+        subtitle={`${ticketName(ticket, t)} · ${when}`}
         struck={struck}
         selected={selected}
         onPress={() => navigation.navigate('Ticket', {id})}

@@ -78,7 +78,11 @@ function TicketEditor(keeping: Keeping) {
   const when = draft.occurredAt && dates.moment(draft.occurredAt);
 
   const footer = saved ? (
-    <Saved {...saved} edit={edit} />
+    <>
+      {/* The keypad hides the notice, and a quick sale never closes the keypad. */}
+      <ClosedDayNotice />
+      <Saved {...saved} edit={edit} />
+    </>
   ) : (
     <>
       {!place && <ClosedDayNotice />}
