@@ -1,8 +1,8 @@
 import type {ComponentProps} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary} from './src/components';
 import {AppearanceProvider} from './src/context/AppearanceProvider';
+import {AppFrame} from './src/context/AppFrame';
 import {ConfirmProvider} from './src/context/ConfirmProvider';
 import {StoreProvider} from './src/context/StoreProvider';
 import {ToastProvider} from './src/context/ToastProvider';
@@ -15,9 +15,9 @@ export default function App({
   return (
     <ErrorBoundary>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <StoreProvider device={device}>
-            <AppearanceProvider>
+        <StoreProvider device={device}>
+          <AppearanceProvider>
+            <AppFrame>
               <ConfirmProvider>
                 <ToastProvider>
                   <DeviceGate>
@@ -25,9 +25,9 @@ export default function App({
                   </DeviceGate>
                 </ToastProvider>
               </ConfirmProvider>
-            </AppearanceProvider>
-          </StoreProvider>
-        </SafeAreaProvider>
+            </AppFrame>
+          </AppearanceProvider>
+        </StoreProvider>
       </GestureHandlerRootView>
     </ErrorBoundary>
   );

@@ -1,9 +1,10 @@
 import {Overlay} from '@rneui/themed';
-import type {ReactNode} from 'react';
+import type {Component, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {size, space} from '../theme';
 import {IconButton} from './buttons';
+import {DialogWindow} from './DialogWindow';
 import {Text} from './Text';
 
 export interface DialogProps {
@@ -30,6 +31,8 @@ export function Dialog({
   return (
     <Overlay
       isVisible
+      // Its types ask for a class, though it takes any component.
+      ModalComponent={DialogWindow as unknown as typeof Component}
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onBackdropPress={() => onClose()}

@@ -12,7 +12,12 @@ import {
   type Ref,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type TextInput, type TextInputProps} from 'react-native';
+import {
+  Platform,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 import {space, themedStyles} from '../theme';
 import {IconButton} from './buttons';
 import {Icon, type IconName} from './Icon';
@@ -59,6 +64,10 @@ export function Labelled({
     </View>
   );
 }
+
+/** The keyboard for a signed figure or a time. Android would answer iOS's name with letters. */
+export const digitsAndSigns =
+  Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 export interface Focusable {
   focus: () => void;

@@ -84,7 +84,11 @@ export function Table({
     {width: widths[column]},
   ];
   return (
-    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.table}>
       <View style={[styles.line, styles.head]}>
         {columns.map((label, column) => (
           <Text key={column} size="caption" tone="muted" style={place(column)}>

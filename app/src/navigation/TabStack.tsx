@@ -8,7 +8,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Text} from '../components';
 import {RestsWhileHidden} from '../context/RestsWhileHidden';
@@ -106,9 +106,10 @@ export function TabStack({tab}: {tab: TabName}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const hidden = !useIsFocused();
+  // A browser would let the Tab key wander through the tabs behind. iOS would drop their views and scroll positions.
+  const undrawn = hidden && Platform.OS === 'web';
   return (
-    // A browser would otherwise let the Tab key wander through the tabs behind.
-    <View style={[styles.fill, hidden && styles.hidden]}>
+    <View style={[styles.fill, undrawn && styles.hidden]}>
       <RestsWhileHidden hidden={hidden}>
         <Stack.Navigator
           initialRouteName={tab}

@@ -9,7 +9,7 @@ import {typedTime} from '../../utils/typedTime';
 import {Button, Row} from '../buttons';
 import {Chip} from '../choices';
 import {Calendar} from '../dates/Calendar';
-import {Labelled} from '../Input';
+import {digitsAndSigns, Labelled} from '../Input';
 import {FormDialog} from './frames';
 import {TextField} from './textFields';
 import {useEntryForm} from './useEntryForm';
@@ -49,7 +49,7 @@ export function MomentDialog({moment, onChange, onClose}: DialogProps) {
         form={form}
         name="time"
         label={t('dates.time')}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={digitsAndSigns}
         selectTextOnFocus
         suffix={
           <Button kind="clear" label={t('dates.useNow')} onPress={backToNow} />

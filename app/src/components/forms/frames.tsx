@@ -91,7 +91,7 @@ export function FormDialog<Values extends FieldValues, Checked>({
     await onSave(values);
     onClose();
   });
-  // Asked in place, since iOS won't show the app's confirmation over another dialog.
+  // Asked in place, so that what would be lost stays in sight.
   const [asking, setAsking] = useState(false);
   const question = (
     <>

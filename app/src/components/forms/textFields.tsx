@@ -4,7 +4,7 @@ import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {hasKeyboard} from '../../utils/platform';
 import {IconButton} from '../buttons';
-import {Input, type InputProps} from '../Input';
+import {digitsAndSigns, Input, type InputProps} from '../Input';
 import {SubmitContext, useField, type Bound} from './useField';
 
 type Props<Values extends FieldValues, Checked> = Bound<Values, Checked> &
@@ -110,7 +110,7 @@ const numberField = ({decimals, toValue, toText}: Notation) =>
     return (
       <FormInput
         {...(signed
-          ? {keyboardType: 'numbers-and-punctuation'}
+          ? {keyboardType: digitsAndSigns}
           : {inputMode: decimals ? 'decimal' : 'numeric'})}
         autoComplete="off"
         selectTextOnFocus

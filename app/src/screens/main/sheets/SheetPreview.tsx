@@ -33,6 +33,7 @@ export function SheetPreview({drawing, behind}: Props) {
         {drawing && room > 0 ? (
           <FlatList
             tabIndex={0}
+            keyboardShouldPersistTaps="handled"
             data={strips}
             extraData={room}
             initialNumToRender={2}
