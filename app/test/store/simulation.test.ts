@@ -1,5 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {ok} from '@steelyard/dev';
+import {derivedId} from '@steelyard/ledger';
 import {verify} from '../../../server/src/verify/verify';
 import {Auditor} from './support/Auditor';
 import {happenings} from './support/happenings';
@@ -177,11 +178,15 @@ test.each(seeds)(
         .some(
           ({id: earlierId, command}) =>
             named.includes(earlierId) ||
+            command.request.payments?.some((_, n) =>
+              named.includes(derivedId(earlierId, n)),
+            ) ||
             named.includes(command.request.truckload?.id),
         );
-      expect(entry.sync).toBe(
-        waits && !entry.rejection ? 'pending' : 'refused',
-      );
+      expect({named, sync: entry.sync}).toEqual({
+        named,
+        sync: waits && !entry.rejection ? 'pending' : 'refused',
+      });
     }
     for (const phone of phones) {
       await expectEqualToServer(phone, stall);

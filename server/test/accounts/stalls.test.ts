@@ -52,10 +52,13 @@ test('a stall sent again is made once, and its id serves nothing and nobody else
 
 test('an owner has 200 stalls at most, and pages through them all', async () => {
   const user = await server.signIn();
+  for (let made = 0; made < 190; made++) {
+    await ok(user.post('/stalls', stallRequest()));
+  }
   expect(
-    tally(await atOnce(202, () => user.post('/stalls', stallRequest()))),
+    tally(await atOnce(12, () => user.post('/stalls', stallRequest()))),
   ).toEqual({
-    '201': 200,
+    '201': 10,
     '400 invalid id too_many_stalls': 2,
   });
   const first = await ok(user.get('/stalls?limit=120'));
