@@ -1,9 +1,9 @@
 import {memo, type Dispatch} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Chip, Chips, FilterBar} from '../../../../../components';
 import {useAccounts} from '../../../../../store/hooks';
-import {space} from '../../../../../theme';
+import {space, themedStyles} from '../../../../../theme';
 import {accountIdsOf, type Paying} from '../draft/draft';
 import type {Edit} from '../draft/editing';
 import {useShortcuts} from '../useShortcuts';
@@ -24,6 +24,7 @@ interface Props {
 
 function Choices({paying, walkIn, splitting, edit}: Props) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const tills = useTills(paying);
   const options = [
     {value: 'later', label: t(walkIn ? 'sales.payCashier' : 'terms.onCredit')},
@@ -76,7 +77,8 @@ function Choices({paying, walkIn, splitting, edit}: Props) {
 
 export const PayingChips = memo(Choices);
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: space.sm},
-  choices: {flex: 1},
-});
+const useStyles = themedStyles(colors => ({
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
+  // The accounts scroll away behind this line.
+  choices: {flex: 1, borderRightWidth: 1, borderColor: colors.border},
+}));
