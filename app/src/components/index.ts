@@ -30,3 +30,4 @@ export * from './Text';
 export * from './ToggleRow';
 export * from './TotalCard';
 export * from './Touchable';
+export * from './useShortList';

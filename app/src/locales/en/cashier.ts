@@ -15,7 +15,6 @@ export const cashier = {
     payment: 'Paid {{amount}}',
     transfer: 'Transferred {{amount}}',
   },
-  more: 'Show more ({{number}})',
 
   whoPays: 'Who is paying?',
   whoPaysHint: 'Who is paying? Name or ticket number',

@@ -25,6 +25,7 @@ export const common = {
   saved: 'Saved',
   share: 'Share',
   show: 'Show',
+  showMore: 'Show more ({{number}})',
   total: 'Total',
   undo: 'Undo',
   void: 'Void',

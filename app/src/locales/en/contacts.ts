@@ -129,7 +129,6 @@ export const contacts = {
   account: {
     title: 'Account of sales',
     arrived: 'Arrived',
-    more: 'Show more ({{number}})',
     ownGoods: 'This truckload is the stall’s own, so nobody is due an account.',
     received: 'Received',
     sold: 'Sold',

@@ -13,7 +13,6 @@ export const cashier: Chinese['cashier'] = {
     payment: '已付 {{amount}}',
     transfer: '已转 {{amount}}',
   },
-  more: '显示更多（{{number}}）',
 
   whoPays: '谁来付款？',
   whoPaysHint: '谁来付款？姓名、首字母或单号',

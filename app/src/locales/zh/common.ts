@@ -27,6 +27,7 @@ export const common: Chinese['common'] = {
   saved: '已保存',
   share: '分享',
   show: '显示',
+  showMore: '显示更多（{{number}}）',
   total: '合计',
   undo: '撤销',
   void: '作废',

@@ -122,7 +122,6 @@ export const contacts: Chinese['contacts'] = {
   account: {
     title: '代卖结算单',
     arrived: '到货日期',
-    more: '显示更多（还有 {{number}} 行）',
     ownGoods: '这是自营车次，没有代卖结算单。',
     received: '到货',
     sold: '售出',

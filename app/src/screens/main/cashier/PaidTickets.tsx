@@ -1,11 +1,10 @@
 import {slipCode} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
-import {Amount, Group, ListRow} from '../../../components';
+import {Amount, Group, ListRow, useShortList} from '../../../components';
 import {useNav} from '../../../navigation';
 import {useDates} from '../../../utils';
 import {ticketName} from '../selling/sales/words';
 import type {Entry} from './entries';
-import {useShortList} from './useShortList';
 
 export function PaidTickets({allocations}: Pick<Entry, 'allocations'>) {
   const {t} = useTranslation();

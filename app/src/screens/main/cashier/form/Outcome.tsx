@@ -2,13 +2,19 @@ import {formatCents, type CashCategory, type Contact} from '@steelyard/ledger';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Amount, Group, ListRow, Notice, Text} from '../../../../components';
+import {
+  Amount,
+  Group,
+  ListRow,
+  Notice,
+  Text,
+  useShortList,
+} from '../../../../components';
 import {useDates} from '../../../../utils';
 import {balanceAfter} from '../../funds/accounts';
 import {ticketName} from '../../selling/sales/words';
 import {SyncMark} from '../../sync';
 import {sharesOf} from '../debts';
-import {useShortList} from '../useShortList';
 import type {CashDraft} from './useCashForm';
 
 /** Which debts a receipt on total debt will pay. */

@@ -6,12 +6,12 @@ import {
   Text,
   ToggleRow,
   useField,
+  useShortList,
 } from '../../../../components';
 import {useDates} from '../../../../utils';
 import {ticketName} from '../../selling/sales/words';
 import {SyncBadge} from '../../sync';
 import {leftOn} from '../debts';
-import {useShortList} from '../useShortList';
 import type {CashDraft} from './useCashForm';
 
 const firstShown = 5;

@@ -1,7 +1,7 @@
 import {isOwing} from '@steelyard/ledger';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Amount, Group, ListRow} from '../../../../components';
+import {Amount, Group, ListRow, useShortList} from '../../../../components';
 import {
   useContacts,
   useHeldRecords,
@@ -13,7 +13,6 @@ import {ContactBalance} from '../../contacts/ContactBalance';
 import {ticketName, useBuyerName} from '../../selling/sales/words';
 import {SyncMark} from '../../sync';
 import {leftOn, owingTicketsOf, type Ticket} from '../debts';
-import {useShortList} from '../useShortList';
 
 /** Who may be at the counter: waiting walk-ins and customers who owe, or those that the search finds. */
 export function usePayers(query: string) {

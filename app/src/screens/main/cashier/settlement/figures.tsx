@@ -15,10 +15,10 @@ import {
   Group,
   ListRow,
   Text,
+  useShortList,
 } from '../../../../components';
 import {useOpenRecord} from '../../../../navigation';
 import {expectedRows, voidRow} from '../../sheets/handoverSheet';
-import {useShortList} from '../useShortList';
 
 const looks = {
   short: {tone: 'error', icon: 'arrow-down-bold'},

@@ -1,6 +1,13 @@
 import type {Local, Truckload} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
-import {Card, Fact, Failed, Loading, Notice} from '../../../../components';
+import {
+  Card,
+  Fact,
+  Failed,
+  Loading,
+  Notice,
+  useShortList,
+} from '../../../../components';
 import {
   skip,
   useLookup,
@@ -8,7 +15,6 @@ import {
   useRead,
   useSyncState,
 } from '../../../../store/hooks';
-import {useShortList} from '../../cashier/useShortList';
 import {goodsOf} from '../../contacts/accountOfSales/sections';
 
 /** What became of each product. Without the server, the device still knows what is left. */

@@ -8,10 +8,10 @@ import {
   ListRow,
   Quantity,
   Text,
+  useShortList,
 } from '../../../../components';
 import type {RouteProps} from '../../../../navigation';
 import {useProduct, useRecord} from '../../../../store/hooks';
-import {useShortList} from '../../cashier/useShortList';
 import {RecordScreen} from '../../records/RecordScreen';
 import {useSource} from '../sales/words';
 

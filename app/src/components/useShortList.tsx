@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components';
+import {Button} from './buttons';
 
-const step = 30;
+const leastStep = 30;
 
 /** The first few of a list that shares a page with other things, and a button for more. */
 export function useShortList<Item>(items: readonly Item[], first: number) {
@@ -15,8 +15,8 @@ export function useShortList<Item>(items: readonly Item[], first: number) {
     more: hidden > 0 && (
       <Button
         kind="clear"
-        label={t('cashier.more', {number: hidden})}
-        onPress={() => setExtra(extra + step)}
+        label={t('common.showMore', {number: hidden})}
+        onPress={() => setExtra(extra + Math.max(first, leastStep))}
       />
     ),
   };
