@@ -31,12 +31,14 @@ test('every screen of the sample stall opens, in words, with nothing serious for
   const sample = await seedSample(server, {language, days: 3});
   const addresses = await addressesIn(sample);
   let dark = false;
+  let before = '';
 
   for await (const name of tourOf({app, server, sample, language, addresses})) {
     await test.step(name, async () => {
       const text = await page.locator('body').innerText();
       const labels = await page.locator('body').ariaSnapshot();
-      expect.soft(text.trim(), name).not.toBe('');
+      expect.soft(['', before], name).not.toContain(text);
+      before = text;
       expect.soft(`${text}\n${labels}`, name).not.toMatch(faultyText);
       await expect.soft(app.expectAccessible(), name).resolves.toBeUndefined();
     });
