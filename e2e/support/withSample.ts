@@ -28,7 +28,11 @@ export async function withSample(
 ): Promise<void> {
   const [server, browser] = await Promise.all([
     startStandIn({webDir}),
-    chromium.launch(launchOptions),
+    chromium.launch({
+      ...launchOptions,
+      // Hinted letters are spaced unevenly, as on no phone.
+      args: [...launchOptions.args, '--font-render-hinting=none'],
+    }),
   ]);
   try {
     const sample = await seedSample(server, size);
