@@ -6,6 +6,7 @@ import {size, space} from '../theme';
 import {IconButton} from './buttons';
 import {DialogWindow} from './DialogWindow';
 import {Text} from './Text';
+import {useAimedPress} from './useAimedPress';
 
 export interface DialogProps {
   title: string;
@@ -28,6 +29,7 @@ export function Dialog({
   children,
 }: DialogProps) {
   const {t} = useTranslation();
+  const dismiss = useAimedPress(onClose);
   return (
     <Overlay
       isVisible
@@ -35,7 +37,7 @@ export function Dialog({
       ModalComponent={DialogWindow as unknown as typeof Component}
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onBackdropPress={() => onClose()}
+      onBackdropPress={dismiss}
       pressableProps={{tabIndex: -1, accessible: false}}
       overlayStyle={[!scroll && styles.tall, wide && styles.wide]}>
       <View style={styles.head}>

@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, TextField} from '../../../components';
+import {Button, Card, digitsAndSigns, TextField} from '../../../components';
 import type {SettingsForm} from './settingsForm';
 
 export function TradingDayCard({form}: {form: SettingsForm}) {
@@ -14,7 +14,7 @@ export function TradingDayCard({form}: {form: SettingsForm}) {
         name="dayStartsAt"
         label={t('staff.activity.settings.dayStartsAt')}
         hint={t('me.settings.dayStartsHint')}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={digitsAndSigns}
         selectTextOnFocus
       />
       <TextField
