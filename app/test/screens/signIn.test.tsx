@@ -2,6 +2,9 @@ import {startStandIn} from '@steelyard/dev';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import App from '../../App';
 import {memoryDevice} from '../support/memoryDevice';
+import {failOnLoggedErrors, faultsOnScreen} from '../support/phoneFaults';
+
+failOnLoggedErrors();
 
 let server;
 beforeAll(async () => {
@@ -9,8 +12,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+async function press(name) {
+  const button = await screen.findByRole('button', {name});
+  expect(faultsOnScreen()).toEqual([]);
+  fireEvent.press(button);
+}
 const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
