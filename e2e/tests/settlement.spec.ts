@@ -156,10 +156,10 @@ test('an Owner settles yesterday for a cashier, once, though the reply is lost',
     method: 'POST',
     path: '/settlements',
   });
-  await owner.press('Close and print');
+  await settlement.close();
 
-  await expect(
-    owner.page.getByRole('button', {name: 'Short by 2.00'}),
-  ).toContainText(user.displayName);
+  await expect(settlement.account('Cash')).toContainText('Short by 2.00');
+  await expect(owner.screen).toContainText(user.displayName);
+  await expect(settlement.printed).toBeAttached();
   expect(await till.held()).toBe(10_300);
 });

@@ -3,15 +3,17 @@ import {
   settlementRequest,
   type SettlementPreview,
 } from '@steelyard/ledger';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type * as z from 'zod';
 import {
   renewForm,
   useConfirm,
   useEntryForm,
   useSubmit,
   useToast,
+  type EntryForm,
 } from '../../../../components';
 import {useNav} from '../../../../navigation';
 import {
@@ -32,21 +34,46 @@ const blank = {
   seen: {},
 };
 
-/** It starts afresh once its settlement is in the books, also when the reply to the close was lost. */
-export function useCountForm() {
+export type CountForm = EntryForm<
+  z.input<typeof countSchema>,
+  z.output<typeof countSchema>
+>;
+
+/** Opens and prints the form's settlement, once, and starts the form afresh. */
+function useHandOver(form: CountForm) {
+  const {t} = useTranslation();
+  const navigation = useNav();
+  const call = useCall();
+  const toast = useToast();
+  const sheets = useSheets();
+  const handoverSheet = useHandoverSheet();
+  return (id: string) => {
+    if (form.getValues('id') === id) {
+      renewForm(form, blank);
+      navigation.navigate('Settlement', {id});
+      call('readHandover', {params: {id}}).then(
+        handover => sheets.print(handoverSheet(handover)),
+        () => toast(t('sheets.notPrinted')),
+      );
+    }
+  };
+}
+
+/** When the reply to the close is lost, the stall's changes still tell that it is in the books. */
+export function useCountForm(): CountForm {
   const form = useEntryForm(countSchema, blank);
-  const posted = useRow(
+  const postedId = useRow(
     'records',
     useWatch({control: form.control, name: 'id'}),
-  );
+  )?.id;
+  const onPosted = useEffectEvent(useHandOver(form));
   useEffect(() => {
-    if (posted) {
-      renewForm(form, blank);
+    if (postedId) {
+      onPosted(postedId);
     }
-  }, [posted, form]);
+  }, [postedId]);
   return form;
 }
-export type CountForm = ReturnType<typeof useCountForm>;
 
 /** "Close and print". The settlement is saved first, so nothing that printing meets can lose it. */
 export function useClosing(
@@ -55,12 +82,9 @@ export function useClosing(
   refresh: () => Promise<void>,
 ) {
   const {t} = useTranslation();
-  const navigation = useNav();
   const call = useCall();
   const confirm = useConfirm();
-  const toast = useToast();
-  const sheets = useSheets();
-  const handoverSheet = useHandoverSheet();
+  const handOver = useHandOver(form);
   // A second close of one day would have to be voided too, to reopen it.
   const closed = isClosed(useStall(), day);
 
@@ -102,10 +126,6 @@ export function useClosing(
       await showNewFigures(toApiError(error));
       throw error;
     }
-    navigation.navigate('Settlement', {id});
-    call('readHandover', {params: {id}}).then(
-      handover => sheets.print(handoverSheet(handover)),
-      () => toast(t('sheets.notPrinted')),
-    );
+    handOver(id);
   });
 }
