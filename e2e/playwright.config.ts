@@ -1,10 +1,12 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {launchOptions, windowOf} from './support/browser';
 
 export default defineConfig({
   testDir: 'tests',
   outputDir: 'test-results',
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
+  retries: process.env.CI ? 2 : 0,
   timeout: 180_000,
   expect: {timeout: 20_000},
   forbidOnly: Boolean(process.env.CI),

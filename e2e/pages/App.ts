@@ -3,6 +3,8 @@ import {expect, type Download, type Locator, type Page} from '@playwright/test';
 
 type Name = string | RegExp;
 
+const back = /^(Back|返回)$/;
+
 /** The frame and the shared controls, found as a screen reader finds them. Each feature's page object builds on it. */
 export class App {
   /** The dialog on top. */
@@ -41,11 +43,13 @@ export class App {
   }
 
   async openTab(name: string, segment?: string): Promise<void> {
-    await expect(this.screen).toBeVisible();
-    // On a phone a page covers the tabs.
-    while ((await this.tabs.count()) === 0) {
-      await this.back();
-    }
+    // On a phone a page covers the tabs, and while the app loads there is neither.
+    await expect(async () => {
+      if ((await this.tabs.count()) === 0) {
+        await this.button(back).click({timeout: 1_000});
+      }
+      await expect(this.tabs.first()).toBeVisible({timeout: 500});
+    }).toPass({intervals: [0], timeout: 30_000});
     // The second tap closes what had been left open in that tab.
     const tab = this.tabs.and(this.page.getByRole('tab', {name, exact: true}));
     await tab.click();
@@ -73,7 +77,7 @@ export class App {
   }
 
   async back(): Promise<void> {
-    await this.press(/^(Back|返回)$/);
+    await this.press(back);
   }
 
   async fill(valuesByLabel: Record<string, string>): Promise<void> {
