@@ -8,7 +8,7 @@ const longLog = statement(`
 const wornTables = statement<{name: string}>(`
   SELECT relid::regclass::text AS name
   FROM pg_stat_user_tables JOIN pg_class ON oid = relid
-  WHERE n_mod_since_analyze > 500 + 0.2 * reltuples`);
+  WHERE greatest(n_mod_since_analyze, n_ins_since_vacuum + n_dead_tup) > 500 + 0.2 * reltuples`);
 
 export async function checkpointIfDue(db: Db): Promise<void> {
   if ((await longLog(db)).length > 0) {
