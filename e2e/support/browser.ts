@@ -17,7 +17,8 @@ export const launchOptions = {
   args: ['--disable-gpu'],
 };
 
-export const webDir = path.resolve(__dirname, '../../app/build/web');
+/** What `scripts/setup.mjs` keeps up to date, and what ships. */
+export const webDir = path.resolve(__dirname, '../../dist/web');
 
 /** A touch screen, or from 1,000 px a computer's window. */
 export const windowOf = (width: number) => ({
