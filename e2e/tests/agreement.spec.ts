@@ -77,7 +77,9 @@ test('Home, the Sales list, each report and the statements agree on the sample m
     expect(await fact('Net sales')).toBe(month);
     expect(await total(dayRows)).toBe(month);
     expect(await total(dayRows.first())).toBe(home.sales);
-    expect(await total(app.row(/\d (jin|kg|box|piece) /), -1)).toBe(month);
+    expect(await total(app.row(/\d (jin|kg|box|boxes|pieces?) /), -1)).toBe(
+      month,
+    );
     const split = {
       own: await fact('Own goods'),
       consigned: await fact('Consigned'),

@@ -76,7 +76,7 @@ test('a purchase names its faults, keeps what was typed, and takes a new supplie
   await expect(owner.button('Product: Leek')).toBeVisible();
   await purchasing.save();
 
-  await expect(owner.text('7 box × 2.00')).toBeVisible();
+  await expect(owner.text('7 boxes × 2.00')).toBeVisible();
   await expect
     .poll(() => stall.read('/purchases'))
     .toMatchObject({items: [{totalCents: 1400, truckloadId: null}]});

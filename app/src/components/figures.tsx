@@ -2,6 +2,7 @@ import {formatCents, type Ticket, type Unit} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space, tintOf, useColors, type Tone} from '../theme';
+import {quantityText} from '../utils/quantityText';
 import {Icon, type IconName} from './Icon';
 import {Text, type TextProps} from './Text';
 
@@ -42,10 +43,7 @@ export function Quantity({qty, unit, signed, ...rest}: QuantityProps) {
       size="title"
       {...rest}
       tone={rest.tone ?? (negative ? 'error' : tone)}>
-      {t('common.quantity', {
-        qty: (gain ? '+' : '') + qty,
-        unit: t(`units.${unit}`),
-      })}
+      {quantityText((gain ? '+' : '') + qty, unit, t)}
     </Text>
   );
 }

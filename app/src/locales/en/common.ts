@@ -29,7 +29,6 @@ export const common = {
   total: 'Total',
   undo: 'Undo',
   void: 'Void',
-  quantity: '{{qty}} {{unit}}',
   search: 'Search',
   searchHint: 'Name, phone or pinyin initials',
   noMatch: 'Nothing matches. Try fewer letters.',

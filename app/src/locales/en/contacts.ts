@@ -119,7 +119,7 @@ export const contacts = {
     voidOf: 'Void: {{title}}',
     correctionOf: 'Correction: {{title}}',
     voided: 'Voided',
-    goods: '{{name}} {{qty}} {{unit}} × {{price}} = {{amount}}',
+    goods: '{{name}} {{quantity}} × {{price}} = {{amount}}',
     refund: 'Refund',
     paidBack: 'Paid back',
     count: 'Cash over or short',

@@ -44,7 +44,7 @@ export const sales = {
     tare: 'Tare each',
   },
   weigh: 'Weigh',
-  net: 'Net {{qty}} {{unit}}, for {{amount}}',
+  net: 'Net {{quantity}}, for {{amount}}',
   inStock: '{{stock}} in stock',
   beyondStock: 'Only {{stock}} in stock',
   outOfStock: 'Out of stock: {{stock}}',

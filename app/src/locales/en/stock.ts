@@ -7,7 +7,7 @@ export const stock = {
   belowZeroCount: 'Below zero ({{number}})',
   belowZeroHint:
     'More was sold than was booked in. Enter the missing purchase, or count what is there.',
-  inAll: '{{qty}} {{unit}} in all',
+  inAll: '{{quantity}} in all',
   perUnit: 'per {{unit}}',
   onHand: 'On hand',
   ownAtCost: 'Own goods, at cost',
@@ -45,7 +45,7 @@ export const stock = {
   count: {
     counted: 'Counted',
     this: 'Count it',
-    books: 'Books: {{qty}} {{unit}}',
+    books: 'Books: {{quantity}}',
     compared: 'Books {{expectedQty}}, counted {{countedQty}}',
     agrees: 'No difference',
     backdated: 'The count is compared with the books as they stood then.',

@@ -37,7 +37,7 @@ export const sync = {
   voidOf: 'Void: {{title}}',
   numbered: '{{kind}} {{number}}',
   forDay: 'for {{day}}',
-  goods: '{{name}} {{qty}} {{unit}}',
+  goods: '{{name}} {{quantity}}',
   counted: '{{goods}}, counted',
   discount: 'Discount {{amount}}',
   paidInto: '{{amount}} paid into {{account}}',

@@ -19,6 +19,15 @@ export const units = {
   piece: 'piece',
 };
 
+export const quantities = {
+  jin: '{{qty}} jin',
+  kg: '{{qty}} kg',
+  box_one: '{{qty}} box',
+  box_other: '{{qty}} boxes',
+  piece_one: '{{qty}} piece',
+  piece_other: '{{qty}} pieces',
+};
+
 export const roles = {
   owner: 'Owner',
   sales: 'Sales clerk',

@@ -31,7 +31,6 @@ export const common: Chinese['common'] = {
   total: '合计',
   undo: '撤销',
   void: '作废',
-  quantity: '{{qty}} {{unit}}',
   search: '搜索',
   searchHint: '名称、电话或拼音首字母',
   noMatch: '没有找到，少输几个字试试。',

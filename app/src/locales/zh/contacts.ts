@@ -112,7 +112,7 @@ export const contacts: Chinese['contacts'] = {
     voidOf: '作废冲销：{{title}}',
     correctionOf: '更正：{{title}}',
     voided: '已作废',
-    goods: '{{name}} {{qty}}{{unit}} × {{price}} = {{amount}}',
+    goods: '{{name}} {{quantity}} × {{price}} = {{amount}}',
     refund: '退款',
     paidBack: '退回货款',
     count: '长短款',

@@ -8,7 +8,7 @@ export const stock: Chinese['stock'] = {
   belowZero: '负库存',
   belowZeroCount: '负库存（{{number}}）',
   belowZeroHint: '卖出的比入库的多。请补录进货，或盘点实际数量。',
-  inAll: '共 {{qty}} {{unit}}',
+  inAll: '共 {{quantity}}',
   perUnit: '元/{{unit}}',
   onHand: '现有库存',
   ownAtCost: '自营库存成本',
@@ -43,7 +43,7 @@ export const stock: Chinese['stock'] = {
   count: {
     counted: '实盘',
     this: '盘点此货',
-    books: '账面 {{qty}} {{unit}}',
+    books: '账面 {{quantity}}',
     compared: '账面 {{expectedQty}}，实盘 {{countedQty}}',
     agrees: '没有差异',
     backdated: '实盘数将与所选时间的账面数比较。',

@@ -33,7 +33,7 @@ export const sync: Chinese['sync'] = {
   voidOf: '作废：{{title}}',
   numbered: '{{number}}号{{kind}}',
   forDay: '记入{{day}}',
-  goods: '{{name}} {{qty}} {{unit}}',
+  goods: '{{name}} {{quantity}}',
   counted: '实盘 {{goods}}',
   discount: '优惠 {{amount}}',
   paidInto: '{{account}}收款 {{amount}}',

@@ -21,6 +21,13 @@ export const units: Chinese['units'] = {
   piece: '个',
 };
 
+export const quantities: Chinese['quantities'] = {
+  jin: '{{qty}} 斤',
+  kg: '{{qty}} 公斤',
+  box_other: '{{qty}} 箱',
+  piece_other: '{{qty}} 个',
+};
+
 export const roles: Chinese['roles'] = {
   owner: '老板',
   sales: '开单员',

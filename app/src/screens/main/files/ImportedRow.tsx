@@ -8,6 +8,7 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {Amount, Badge, ListRow, Text} from '../../../components';
 import {present} from '../../../services/sheets';
+import {quantityText} from '../../../utils';
 
 export const statusTones = {
   bad: 'error',
@@ -41,7 +42,7 @@ export function ImportedRow({row}: {row: ImportRow}) {
     row.kind && t(`contactKinds.${row.kind}`),
     row.phone,
     unit && `${formatCents(row.priceCents ?? 0)}/${unit}`,
-    row.qty && t('common.quantity', {qty: row.qty, unit}),
+    row.qty && quantityText(row.qty, row.unit, t),
     row.note,
   );
   return (

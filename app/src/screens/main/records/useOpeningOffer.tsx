@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Group, ListRow, ToggleRow} from '../../../components';
 import {useNav} from '../../../navigation';
 import {useCan, useProduct, useRecords} from '../../../store/hooks';
+import {quantityText} from '../../../utils';
 import {SyncMark} from '../sync';
 
 type SubjectKey = 'contactId' | 'accountId' | 'productId';
@@ -34,11 +35,8 @@ function OpeningRow({subject, id}: {subject: SubjectKey; id: string}) {
         chevron
         title={title}
         value={
-          product
-            ? t('common.quantity', {
-                qty: opening.qty,
-                unit: t(`units.${product.unit}`),
-              })
+          product && opening.qty
+            ? quantityText(opening.qty, product.unit, t)
             : formatCents(opening.amountCents)
         }
         onPress={() => navigation.navigate('Opening', {id: opening.id})}

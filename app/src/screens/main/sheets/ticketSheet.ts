@@ -8,6 +8,7 @@ import {
   type SheetTable,
 } from '../../../services/sheets';
 import {useCurrent, useNow, useStall} from '../../../store/hooks';
+import {quantityText} from '../../../utils';
 import {stamp} from './stamp';
 
 type Ticket = LocalRecord<'ticket'>;
@@ -23,11 +24,10 @@ const goods = (ticket: Ticket, read: Read, t: TFunction): SheetTable => ({
   ],
   rows: ticket.lines.map(line => {
     const product = read('products').get(line.productId);
-    const unit = product ? t(`units.${product.unit}`) : '';
     return {
       cells: [
         product?.name ?? '',
-        t('common.quantity', {qty: line.qty, unit}),
+        quantityText(line.qty, product?.unit, t),
         formatCents(line.unitPriceCents),
         formatCents(line.lineCents),
       ],

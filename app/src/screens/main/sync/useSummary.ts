@@ -9,7 +9,7 @@ import {
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {useRecord, useStall} from '../../../store/hooks';
-import {useDates} from '../../../utils';
+import {quantityText, useDates} from '../../../utils';
 
 /** Enough to know a record by, and to judge it. */
 export interface Summary {
@@ -61,8 +61,7 @@ function detailsOf(record: LocalRecord, rows: StallRows, t: TFunction): Part[] {
       rows.products.get(productId) ?? {};
     const text = t('sync.goods', {
       name,
-      qty,
-      unit: unit ? t(`units.${unit}`) : '',
+      quantity: quantityText(qty, unit, t),
     });
     return typeof priceCents === 'number'
       ? `${text} × ${formatCents(priceCents)}`

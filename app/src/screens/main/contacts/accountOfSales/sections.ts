@@ -11,6 +11,7 @@ import {
 } from '@steelyard/ledger';
 import type {TFunction} from 'i18next';
 import {present, type SheetRow} from '../../../../services/sheets';
+import {quantityText} from '../../../../utils/quantityText';
 
 /** A part of an account of sales, as both the screen and the sheet show it. */
 export interface Section {
@@ -21,11 +22,11 @@ export interface Section {
 }
 
 function quantity(
-  {qty, packages}: Partial<GoodsCount>,
+  {qty, packages}: Partial<GoodsCount> & {qty: string},
   unit: Unit,
   t: TFunction,
 ) {
-  const text = t('common.quantity', {qty, unit: t(`units.${unit}`)});
+  const text = quantityText(qty, unit, t);
   return packages
     ? t('contacts.account.inPackages', {quantity: text, packages})
     : text;

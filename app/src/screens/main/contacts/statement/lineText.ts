@@ -1,6 +1,7 @@
 import {formatCents} from '@steelyard/ledger';
 import type {TFunction} from 'i18next';
 import {present} from '../../../../services/sheets';
+import {quantityText} from '../../../../utils/quantityText';
 import {ticketName} from '../../selling/sales/words';
 import type {Line} from './lines';
 import type {Subject} from './subject';
@@ -50,8 +51,7 @@ export function lineText(line: Line, subject: Subject, t: TFunction) {
     ({name, qty, unit, weighing, unitPriceCents, lineCents}) => [
       t('contacts.statement.goods', {
         name,
-        qty,
-        unit: t(`units.${unit}`),
+        quantity: quantityText(qty, unit, t),
         price: formatCents(unitPriceCents),
         amount: formatCents(lineCents),
       }),

@@ -1,4 +1,5 @@
 import {formatCents, type DailySales} from '@steelyard/ledger';
+import {quantityText} from '../../../../utils/quantityText';
 import {byName, largest, overTime} from '../charts/figures';
 import {fact, inOneLine, type Context, type Report} from '../report';
 
@@ -58,11 +59,7 @@ export function dailySalesReport(
         columns: [t('terms.product'), t('terms.quantity'), total],
         rows: sales.products.map(({productId, name, qty, unit, netCents}) => ({
           key: productId,
-          cells: [
-            name,
-            t('common.quantity', {qty, unit: t(`units.${unit}`)}),
-            formatCents(netCents),
-          ],
+          cells: [name, quantityText(qty, unit, t), formatCents(netCents)],
           onPress: () => navigate('StockLog', {productId, ...range}),
         })),
       },

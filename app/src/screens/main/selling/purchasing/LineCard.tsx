@@ -1,4 +1,4 @@
-import type {Local, Product} from '@steelyard/ledger';
+import type {Local, Product, Unit} from '@steelyard/ledger';
 import {memo, useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -18,6 +18,7 @@ import {
   useField,
 } from '../../../../components';
 import {useProduct} from '../../../../store/hooks';
+import {quantityText} from '../../../../utils';
 import {ProductDialog} from '../stock/ProductDialog';
 import {centsOf, emptyLine, qtyOf, type PurchaseForm} from './purchaseForm';
 
@@ -61,14 +62,14 @@ function NetWeight({
   form,
   index,
   qty,
-  unit = '',
-}: Pick<Props, 'form' | 'index'> & {qty: string | null; unit?: string}) {
+  unit,
+}: Pick<Props, 'form' | 'index'> & {qty: string | null; unit?: Unit}) {
   const {t} = useTranslation();
   const {error} = useField({form, name: `lines.${index}.qty`});
   return (
     <Labelled grow label={t('purchasing.net')} error={qty ? error : undefined}>
       <Text bold size="title" style={styles.net}>
-        {qty ? t('common.quantity', {qty, unit}) : '–'}
+        {qty ? quantityText(qty, unit, t) : '–'}
       </Text>
     </Labelled>
   );
@@ -120,7 +121,7 @@ export const LineCard = memo(({form, index, products, onRemove}: Props) => {
               form={form}
               index={index}
               qty={qtyOf(line)}
-              unit={unit}
+              unit={product?.unit}
             />
           ) : (
             <QuantityField

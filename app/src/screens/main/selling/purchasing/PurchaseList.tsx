@@ -17,7 +17,7 @@ import {
   useRecords,
   type RecordFilter,
 } from '../../../../store/hooks';
-import {useDates} from '../../../../utils';
+import {quantityText, useDates} from '../../../../utils';
 import {SyncMark} from '../../sync';
 
 interface RowProps {
@@ -39,8 +39,7 @@ export const PurchaseRow = memo(({purchase, productId, selected}: RowProps) => {
     }
     const text = t('sync.goods', {
       name: product.name,
-      qty,
-      unit: t(`units.${product.unit}`),
+      quantity: quantityText(qty, product.unit, t),
     });
     return productId && unitCostCents !== null
       ? `${text} × ${formatCents(unitCostCents)}`

@@ -15,6 +15,7 @@ import {
   useRead,
   useSyncState,
 } from '../../../../store/hooks';
+import {quantityText} from '../../../../utils';
 import {goodsOf} from '../../contacts/accountOfSales/sections';
 
 /** What became of each product. Without the server, the device still knows what is left. */
@@ -37,8 +38,7 @@ export function TruckloadGoods({id, sync}: Local<Truckload>) {
   const fromServer = data && !isBehind && goodsOf(data, t);
   const left = lots.flatMap(({productId, qty}) => {
     const product = products.get(productId);
-    const value =
-      product && t('common.quantity', {qty, unit: t(`units.${product.unit}`)});
+    const value = product && quantityText(qty, product.unit, t);
     return value
       ? {
           id: productId,

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Amount, Text} from '../../../../components';
 import {useProduct} from '../../../../store/hooks';
 import {space} from '../../../../theme';
+import {quantityText} from '../../../../utils';
 import {useSource} from './words';
 
 interface Props {
@@ -22,7 +23,6 @@ interface Props {
 export function LineRow({qty, weighing, children, ...line}: Props) {
   const {t} = useTranslation();
   const product = useProduct(line.productId);
-  const unit = product ? t(`units.${product.unit}`) : '';
   return (
     <View style={styles.row}>
       <View style={styles.goods}>
@@ -33,7 +33,7 @@ export function LineRow({qty, weighing, children, ...line}: Props) {
           </Text>
         </Text>
         <Text size="small">
-          {t('common.quantity', {qty, unit})}
+          {quantityText(qty, product?.unit, t)}
           {line.unitPriceCents !== null &&
             ` × ${formatCents(line.unitPriceCents)}`}
         </Text>

@@ -17,7 +17,7 @@ import {
 } from '../../../../components';
 import {useCanOpen, useNav} from '../../../../navigation';
 import {useProduct} from '../../../../store/hooks';
-import {useSearch} from '../../../../utils';
+import {quantityText, useSearch} from '../../../../utils';
 import {SyncMark} from '../../sync';
 import {useSource} from '../sales/words';
 import {isBelowZero, onHand, type LotRow} from './lotRows';
@@ -54,7 +54,7 @@ const StockRow = memo((lot: LotRow) => {
             )}
             {totalQty !== undefined && (
               <Text size="caption" tone="muted">
-                {t('stock.inAll', {qty: totalQty, unit: t(`units.${unit}`)})}
+                {t('stock.inAll', {quantity: quantityText(totalQty, unit, t)})}
               </Text>
             )}
           </>

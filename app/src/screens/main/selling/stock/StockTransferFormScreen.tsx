@@ -31,6 +31,7 @@ import {
   useStall,
   useSyncState,
 } from '../../../../store/hooks';
+import {quantityText} from '../../../../utils';
 import {ClosedDayNotice} from '../../sync';
 import {LotEntry} from './LotEntry';
 import type {LotRow} from './lotRows';
@@ -58,10 +59,7 @@ const SendRow = memo(({form, ...lot}: LotRow & {form: Form}) => {
       }>
       <Text size="small">
         {t('sales.inStock', {
-          stock: t('common.quantity', {
-            qty: lot.qty,
-            unit: t(`units.${lot.unit}`),
-          }),
+          stock: quantityText(lot.qty, lot.unit, t),
         })}
       </Text>
     </LotEntry>

@@ -24,6 +24,7 @@ import {
 } from '../../../../components';
 import type {RouteProps} from '../../../../navigation';
 import {useRefused} from '../../../../store/hooks';
+import {quantityText} from '../../../../utils';
 import {useSaveAndShow} from '../../records/useSaveAndShow';
 import {ClosedDayNotice} from '../../sync';
 import {LotEntry} from './LotEntry';
@@ -82,7 +83,7 @@ const CountRow = memo(({form, ...lot}: Props & LotRow) => {
   return (
     <LotEntry form={form} lot={lot} label={t('stock.count.counted')}>
       <Text size="small">
-        {t('stock.count.books', {qty: lot.qty, unit: t(`units.${lot.unit}`)})}
+        {t('stock.count.books', {quantity: quantityText(lot.qty, lot.unit, t)})}
         {'  '}
         {counted && counted !== lot.qty ? (
           <Quantity

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, IconButton, Row, Text} from '../../../../../components';
 import {useProduct} from '../../../../../store/hooks';
+import {quantityText} from '../../../../../utils';
 import {figuresOf, lineCentsOf, qtyMilliOf} from '../draft/draft';
 import {useShortcuts} from '../useShortcuts';
 import {useSource} from '../words';
@@ -69,8 +70,7 @@ export function LineFields({index, ...pad}: PadProps & {index: number}) {
       {line.weighed && product && (
         <Text size="small" bold>
           {t('sales.net', {
-            qty: toQty(qtyMilliOf(line)),
-            unit: t(`units.${product.unit}`),
+            quantity: quantityText(toQty(qtyMilliOf(line)), product.unit, t),
             amount: formatCents(lineCentsOf(line)),
           })}
         </Text>

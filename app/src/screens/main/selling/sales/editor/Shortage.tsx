@@ -2,6 +2,7 @@ import {sum, toMilli, toQty, type LotRef} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../../../components';
 import {useLot, useProduct, useRecord} from '../../../../../store/hooks';
+import {quantityText} from '../../../../../utils';
 import {qtyMilliOf, type TicketDraft} from '../draft/draft';
 import {isSameLot} from '../draft/lastSale';
 
@@ -28,10 +29,7 @@ export function Shortage({lot, wantedMilli, replacedId, always}: Props) {
       goods => toMilli(goods?.qty ?? '0'),
     ),
   );
-  const stock = t('common.quantity', {
-    qty: toQty(onHandMilli),
-    unit: unit ? t(`units.${unit}`) : '',
-  });
+  const stock = quantityText(toQty(onHandMilli), unit, t);
   if (wantedMilli > Math.max(0, onHandMilli)) {
     return (
       <Text aria-live="polite" bold size="small" tone="warning">
