@@ -32,9 +32,9 @@ export function codeMail(language: Language, code: string): Wording {
     zh: {
       subject: '秤心登录验证码',
       text:
-        `您的登录验证码是 ${code}\n\n` +
-        `验证码 ${minutes} 分钟内有效，只能使用一次，请勿告诉他人。\n` +
-        '如果不是您本人操作，请忽略这封邮件。\n',
+        `你的登录验证码是 ${code}\n\n` +
+        `验证码 ${minutes} 分钟内有效，只能使用一次，不要告诉别人。\n` +
+        '如果不是你本人操作，请忽略这封邮件。\n',
     },
   }[language];
 }
@@ -58,11 +58,11 @@ export function inviteMail(language: Language, invite: Invite): Wording {
         'Ask them for the app and the address of their server.\n',
     },
     zh: {
-      subject: `邀请您在秤心加入“${stall}”`,
+      subject: `邀请你在秤心加入“${stall}”`,
       text:
-        `${inviter} 邀请您加入“${stall}”，角色：${roles.join('、')}。\n\n` +
+        `${inviter} 邀请你加入“${stall}”，角色：${roles.join('、')}。\n\n` +
         '打开秤心，用这个邮箱登录，就能在档口列表里看到它。\n' +
-        '应用和服务器地址请向邀请人索取。\n',
+        '应用和服务器地址，请问邀请你的人。\n',
     },
   }[language];
 }
