@@ -14,7 +14,7 @@ export * from './rights';
 export * from './post';
 export {isClosed, momentOf} from './books/dating';
 export type {Body, Context, Entry} from './books/entry';
-export {activityOf} from './books/notices';
+export {activityOf, amountOf} from './books/notices';
 export type * from './books/state';
 export * from './books/workingSet';
 export * from './overlay';

@@ -12,9 +12,9 @@ interface Figures {
 }
 
 /** The one amount by which a record is known, if it has one. */
-export function amountOf(record: object): number {
+export function amountOf(record: object): number | null {
   const {totalCents, amountCents, differenceCents}: Figures = record;
-  return totalCents ?? amountCents ?? differenceCents ?? 0;
+  return totalCents ?? amountCents ?? differenceCents ?? null;
 }
 
 // These are meant to speak of the past, or have a notice of their own.
@@ -40,7 +40,7 @@ export function noticeBackdating([entry, ...companions]: Entry[]): void {
     entry.day < dayOf(entry.context.now, stall) ||
     [entry, ...companions].some(corrects)
   ) {
-    entry.notices.push({kind: 'backdated', cents: amountOf(entry.body)});
+    entry.notices.push({kind: 'backdated', cents: amountOf(entry.body) ?? 0});
   }
 }
 

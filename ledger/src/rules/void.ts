@@ -103,7 +103,7 @@ function voidInStall(
   undoMarks(entry, target);
   entry.voidsId = target.record.id;
   entry.body = {reason: request.reason};
-  entry.notices.push({kind: 'void', cents: amountOf(target.record)});
+  entry.notices.push({kind: 'void', cents: amountOf(target.record) ?? 0});
   return entry;
 }
 

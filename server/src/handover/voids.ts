@@ -1,6 +1,6 @@
 import {
+  amountOf,
   recordFor,
-  type AnyRecord,
   type HandoverVoid,
   type Viewer,
 } from '@steelyard/ledger';
@@ -20,13 +20,6 @@ const selectVoids = statement<VoidRow>(`
   FROM records
   WHERE stall_id = $1 AND kind = 'void' AND day = $2 AND seq <= $3
   ORDER BY occurred_at, seq`);
-
-function sumOn(record: AnyRecord): number | null {
-  if ('totalCents' in record) {
-    return record.totalCents;
-  }
-  return 'amountCents' in record ? record.amountCents : null;
-}
 
 export async function voidsOf(
   db: Db,
@@ -55,7 +48,7 @@ export async function voidsOf(
       record: {id: record.id, recordKind: record.recordKind, day: record.day},
       ticketNumber: 'number' in record ? record.number : null,
       category: 'category' in record ? record.category : null,
-      amountCents: sumOn(record),
+      amountCents: amountOf(record),
     };
   });
 }
