@@ -1,8 +1,10 @@
+import type {Route} from '@playwright/test';
 import {CashierPage} from '../pages/CashierPage';
 import {MePage} from '../pages/MePage';
 import {PurchasingPage} from '../pages/PurchasingPage';
 import {RecordPage} from '../pages/RecordPage';
 import {SalesPage} from '../pages/SalesPage';
+import {SignInPage} from '../pages/SignInPage';
 import {StatementPage} from '../pages/StatementPage';
 import {consignPears} from '../support/consignPears';
 import {expect, test} from '../support/fixtures';
@@ -112,10 +114,12 @@ test('a name that looks like markup stays text in a chart and on its sheet', asy
 
 test('with no signal a report says so, and shows no other days’ figures', async ({
   stall,
-  owner,
-  context,
+  deviceOf,
 }) => {
+  // Sold before the device opens the stall, or news of it could reload the report unasked.
   await (await stockCabbage(stall)).sell();
+  const owner = await deviceOf(stall.owner);
+  const context = owner.page.context();
   const me = new MePage(owner);
   await me.open('Daily sales');
   await expect(owner.row('Cabbage 30 jin 60.00')).toBeVisible();
@@ -128,4 +132,24 @@ test('with no signal a report says so, and shows no other days’ figures', asyn
   await context.unrouteAll();
   await owner.press('Try again');
   await expect(owner.text('Nothing to report')).toBeVisible();
+});
+
+test('the quick ranges stay where they are while the calendar arrives', async ({
+  stall,
+  app,
+  server,
+  page,
+}) => {
+  const held: Route[] = [];
+  await page.route('**/MonthCalendar-*.js', route => held.push(route));
+  await new SignInPage(app, server).enter(stall.owner.user.email, stall.name);
+  await new MePage(app).open('Daily sales');
+  await app.press(/^(Today|.* – .*)$/);
+  await expect(app.dialog.getByRole('progressbar')).toBeVisible();
+  const before = await app.button('Yesterday').boundingBox();
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0]?.continue();
+  await expect(app.button('Previous month')).toBeVisible();
+  expect(await app.button('Yesterday').boundingBox()).toEqual(before);
 });

@@ -92,6 +92,7 @@ export const radius = {control: 8, card: 10, pill: 999};
 export const size = {
   target: 48,
   roundButton: 56,
+  calendar: 354,
   dialog: 440,
   listPane: 440,
   content: 760,

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Calendar, type DateData} from 'react-native-calendars';
 import {createContext, useContext} from 'react';
 import {useToday} from '../../store/hooks';
-import {radius, themedStyles} from '../../theme';
+import {radius, size, themedStyles} from '../../theme';
 import type {DayRange} from '../../utils/dates';
 import {IconButton} from '../buttons';
 import {Text} from '../Text';
@@ -133,7 +133,7 @@ export default function MonthCalendar(props: Props) {
 
 const useStyles = themedStyles(colors => ({
   // One height for every month, so that the arrows stay under the thumb.
-  sixWeeks: {minHeight: 354, paddingLeft: 0, paddingRight: 0},
+  sixWeeks: {minHeight: size.calendar, paddingLeft: 0, paddingRight: 0},
   line: {flexDirection: 'row', alignItems: 'center'},
   share: {flex: 1},
   day: {alignSelf: 'stretch', minWidth: 0, borderRadius: radius.control},

@@ -1,3 +1,0 @@
-import {onDemand} from '../onDemand';
-
-export const Calendar = onDemand(() => import('./MonthCalendar'));
