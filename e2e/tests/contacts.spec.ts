@@ -43,6 +43,35 @@ test('customers say who owes what and for how long, and can be searched and sort
   await expect(owner.row('Owner')).toContainText('You');
 });
 
+test('a debt from the old books has no age and counts as the oldest, until it is paid', async ({
+  stall,
+  owner,
+}) => {
+  const {sell} = await sellingCabbage(stall);
+  const customer = (name: string) =>
+    stall.create('/contacts', {kind: 'customer', name});
+  await sell(await customer('Chen'), '30', {daysAgo: 90});
+  const wang = await customer('Wang');
+  await sell(wang, '10', {daysAgo: 3});
+  await stall.create('/openings', {contactId: wang.id, amountCents: 5000});
+
+  const contacts = new ContactsPage(owner);
+  await contacts.open();
+  await owner.choose('Sort by', 'Oldest debt');
+  await expect(contacts.rows).toHaveText([
+    /Wang.*Owes us · from old books/,
+    /Chen.*Owes us · 90 days/,
+  ]);
+
+  await stall.create('/cash-entries', {
+    category: 'total_debt',
+    contactId: wang.id,
+    toAccountId: await stall.cashId(),
+    amountCents: 5000,
+  });
+  await expect(contacts.rows).toHaveText([/Chen/, /Wang.*Owes us · 3 days/]);
+});
+
 test('a second 老王 gets a warning, an opening balance and then a name of his own', async ({
   owner,
 }) => {
@@ -74,7 +103,9 @@ test('a second 老王 gets a warning, an opening balance and then a name of his 
     owner.screen.getByRole('heading', {name: '寿光老王'}),
   ).toBeVisible();
   await contacts.open('Suppliers');
-  await expect(owner.row('寿光老王')).toContainText('80.00We owe');
+  await expect(owner.row('寿光老王')).toContainText(
+    '80.00We owe · from old books',
+  );
 });
 
 test('an archived customer leaves the list, stays in the total and can be brought back', async ({

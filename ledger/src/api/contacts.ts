@@ -28,7 +28,10 @@ export const contact = z.object({
   note: z.string().nullable().optional(),
   /** What a customer owes the stall, or the stall a supplier or consignor. */
   balanceCents: z.int().optional(),
-  /** The day of a customer's oldest unpaid debt; for others, when the balance last left zero. */
+  /**
+   * The day of a customer's oldest unpaid debt; for others, when the balance last left zero.
+   * An opening balance has no known day, and gives `beginning.day`.
+   */
   owingSince: z.string().nullable().optional(),
   /** The moment of the latest record that moved the balance. */
   lastTradedAt: z.string().nullable().optional(),

@@ -1,4 +1,5 @@
 import type {Command, RecordHead, RecordKind, RecordOf} from '../api';
+import {beginning} from '../days';
 import {balanceSign, tallyTruckload} from '../effects';
 import type {Move, Placed, Position, Posting} from './lines';
 import type {Allocation, Author, Count} from './state';
@@ -150,10 +151,11 @@ export class Entry {
       const balanceCents = contact.balanceCents + balanceSign(book) * cents;
       const turned =
         Math.sign(balanceCents) !== Math.sign(contact.balanceCents);
+      const {day} = this.kind === 'opening' ? beginning : this;
       books.contacts.put({
         ...contact,
         balanceCents,
-        balanceSince: turned ? this.day : contact.balanceSince,
+        balanceSince: turned ? day : contact.balanceSince,
         lastTradedAt:
           occurredAt > (contact.lastTradedAt ?? '')
             ? occurredAt

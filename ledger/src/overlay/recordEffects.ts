@@ -93,5 +93,5 @@ export function recordEffects(record: LocalRecord, known: Known): Effects {
 /** Where a record's effects stand in the books: an opening's before all others. */
 export const standsAt = ({recordKind, day, occurredAt}: LocalRecord): When =>
   recordKind === 'opening'
-    ? {day, occurredAt: beginning.at}
+    ? {day: beginning.day, occurredAt: beginning.at}
     : {day, occurredAt};

@@ -76,12 +76,13 @@ function post(layer: Layer, posting: Posting, when: When) {
   const contact = layer.get('contacts', subjectId);
   if (contact?.balanceCents !== undefined) {
     const balanceCents = contact.balanceCents + balanceSign(book) * cents;
-    const owing = book === 'customer' ? balanceCents > 0 : balanceCents !== 0;
+    const turned = Math.sign(balanceCents) !== Math.sign(contact.balanceCents);
+    const since = turned ? when.day : contact.owingSince;
     const lastTradedAt = contact.lastTradedAt ?? '';
     layer.put('contacts', contact.id, {
       ...contact,
       balanceCents,
-      owingSince: owing ? (contact.owingSince ?? when.day) : null,
+      owingSince: balanceCents === 0 ? null : since,
       lastTradedAt:
         lastTradedAt > when.occurredAt ? lastTradedAt : when.occurredAt,
     });

@@ -50,7 +50,7 @@ export function enterVoid(
     head.occurredAt <= target.occurredAt;
   const {occurredAt} = isSlip ? target : head;
   const day = isSlip || head.day < target.day ? target.day : head.day;
-  const when = isSlip ? standsAt(target) : {day, occurredAt};
+  const when = isSlip ? {...standsAt(target), day} : {day, occurredAt};
   const record = {
     ...target,
     sync: head.sync,

@@ -28,6 +28,7 @@ export const contacts = {
     prepaid: 'Paid ahead',
     clear: 'Nothing owed',
   },
+  sinceOpening: 'from old books',
   sinceToday: 'since today',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

@@ -26,6 +26,7 @@ export const contacts: Chinese['contacts'] = {
     prepaid: '有预存',
     clear: '无欠款',
   },
+  sinceOpening: '旧账结转',
   sinceToday: '今天起',
   days_other: '{{count}} 天',
   total: {owedToUs: '应收合计', weOwe: '应付合计'},

@@ -1,4 +1,4 @@
-import {daysBetween, type Contact} from '@steelyard/ledger';
+import {beginning, daysBetween, type Contact} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {Amount, Text} from '../../../components';
 import {useToday} from '../../../store/hooks';
@@ -26,6 +26,9 @@ export function ContactBalance({
     return null;
   }
   const ageOf = (since: string) => {
+    if (since === beginning.day) {
+      return t('contacts.sinceOpening');
+    }
     const count = daysBetween(since, today);
     return count > 0 ? t('contacts.days', {count}) : t('contacts.sinceToday');
   };
