@@ -93,6 +93,32 @@ test('each report has a chart and a sheet, and its table leads to the records', 
   }
 });
 
+test('commission and stock loss lead to the report’s own days', async ({
+  stall,
+  owner,
+}) => {
+  const {productId} = await stockCabbage(stall);
+  await stall.create('/stocktakes', {lines: [{productId, countedQty: '98'}]});
+  await consignPears(stall, 'Load T');
+  const report = new StatementPage(owner);
+  await new MePage(owner).open('Profit and loss');
+  await owner.row('Stock loss').click();
+  await expect(owner.row('1 lot counted')).toBeVisible();
+  await owner.back();
+  await owner.row('Commission').click();
+  await expect(owner.row('Load T')).toBeVisible();
+  await owner.back();
+
+  await report.showDays('Yesterday');
+  await owner.row('Stock loss').click();
+  await expect(owner.text('None in these days')).toBeVisible();
+  await owner.back();
+  await owner.row('Commission').click();
+  await expect(owner.button('Yesterday')).toBeVisible();
+  await expect(owner.text('Left to pay')).toBeVisible();
+  await expect(owner.row('Load T')).toBeHidden();
+});
+
 test('a name that looks like markup stays text in a chart and on its sheet', async ({
   stall,
   owner,

@@ -21,6 +21,7 @@ export const reports = {
     ticket: 'Tickets',
     receipt: 'Receipts',
     payment: 'Payments',
+    stocktake: 'Stocktakes',
     settlement: 'Settlements',
     writeOff: 'Write-offs',
   },

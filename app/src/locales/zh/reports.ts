@@ -23,6 +23,7 @@ export const reports: Chinese['reports'] = {
     ticket: '销售单',
     receipt: '收款',
     payment: '付款',
+    stocktake: '盘点',
     settlement: '交账',
     writeOff: '核销',
   },

@@ -18,12 +18,14 @@ import {keysOf, useDates} from '../../../utils';
 import {EntryRow} from '../cashier/lists/EntryRow';
 import {SettlementRow} from '../cashier/settlement/SettlementRow';
 import {TicketRow} from '../selling/sales/TicketRow';
+import {StocktakeRow} from '../selling/stock/StocktakesScreen';
 import {SyncMark} from '../sync';
 
 const lists = {
   ticket: ['ticket', {}],
   receipt: ['cashEntry', {kind: 'receipt'}],
   payment: ['cashEntry', {kind: 'payment'}],
+  stocktake: ['stocktake', {}],
   settlement: ['settlement', {}],
   writeOff: ['writeOff', {}],
 } as const;
@@ -58,6 +60,8 @@ function rowOf(record: LocalRecord<Kind>) {
       return <TicketRow ticket={record} selected={false} />;
     case 'cashEntry':
       return <EntryRow entry={record} selected={false} />;
+    case 'stocktake':
+      return <StocktakeRow stocktake={record} />;
     case 'settlement':
       return <SettlementRow settlement={record} />;
     case 'writeOff':

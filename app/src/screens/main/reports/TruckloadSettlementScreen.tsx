@@ -2,7 +2,7 @@ import {limits, type Truckload} from '@steelyard/ledger';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips, RangeFilter} from '../../../components';
-import {useNav} from '../../../navigation';
+import {useNav, type RouteProps} from '../../../navigation';
 import {useRead} from '../../../store/hooks';
 import {useDates, type DayRange} from '../../../utils';
 import {truckloadsReport} from './layouts/truckloads';
@@ -10,12 +10,15 @@ import {ReportPage} from './ReportPage';
 
 const statuses = [undefined, 'open', 'settled'] as const;
 
-export default function TruckloadSettlementScreen() {
+export default function TruckloadSettlementScreen({
+  route,
+}: RouteProps<'TruckloadSettlement'>) {
   const {t} = useTranslation();
   const dates = useDates();
   const {navigate} = useNav();
-  // All days at first, so that an old truckload that is still open isn't missed.
-  const [range, setRange] = useState<DayRange>({});
+  const {from, to} = route.params ?? {};
+  // All days unless given, so that an old truckload that is still open isn't missed.
+  const [range, setRange] = useState<DayRange>({from, to});
   const [status, setStatus] = useState<Truckload['status']>();
   const {data, error, refresh} = useRead('reportTruckloads', {
     query: {...range, status, limit: limits.pageItems},

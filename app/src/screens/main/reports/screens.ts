@@ -1,14 +1,15 @@
 import type {Screens} from '../../../navigation/types';
+import type {DayRange} from '../../../utils';
 
 export type RecordList =
-  'ticket' | 'receipt' | 'payment' | 'settlement' | 'writeOff';
+  'ticket' | 'receipt' | 'payment' | 'stocktake' | 'settlement' | 'writeOff';
 
 export type ReportsParams = {
   DailySales: undefined;
   CashClose: undefined;
   FundBalances: undefined;
   ProfitAndLoss: undefined;
-  TruckloadSettlement: undefined;
+  TruckloadSettlement: DayRange | undefined;
   ReportRecords: {list: RecordList; from: string; to: string};
 };
 

@@ -27,7 +27,7 @@ export function profitReport(
         navigate('StockLog', {productId: undefined, ...range}),
       ),
       fact(t('terms.commission'), profit.commissionCents, () =>
-        navigate('TruckloadSettlement'),
+        navigate('TruckloadSettlement', range),
       ),
       fact(
         t('reports.profit.otherIncome'),
@@ -39,8 +39,10 @@ export function profitReport(
         -profit.expensesCents,
         open('payment'),
       ),
-      fact(t('reports.profit.stockLoss'), -profit.stockLossCents, () =>
-        navigate('Stocktakes'),
+      fact(
+        t('reports.profit.stockLoss'),
+        -profit.stockLossCents,
+        open('stocktake'),
       ),
       fact(
         t('reports.cash.difference'),

@@ -13,7 +13,11 @@ import {useRecords} from '../../../../store/hooks';
 import {useDates} from '../../../../utils';
 import {SyncMark} from '../../sync';
 
-function StocktakeRow({stocktake}: {stocktake: LocalRecord<'stocktake'>}) {
+export function StocktakeRow({
+  stocktake,
+}: {
+  stocktake: LocalRecord<'stocktake'>;
+}) {
   const {t} = useTranslation();
   const openRecord = useOpenRecord();
   const {lines, note, voided, occurredAt} = stocktake;
