@@ -150,6 +150,7 @@ test('with no signal a report says so, and shows no other days’ figures', asyn
   await me.open('Daily sales');
   await expect(owner.row('Cabbage 30 jin 60.00')).toBeVisible();
   await expect(me.charts).toHaveCount(2);
+  await expect(me.charts.first()).toContainText(/1 [A-Z][a-z]{2}/);
   await context.route('**/reports/daily-sales?*', route => route.abort());
   await new StatementPage(owner).showDays('Yesterday');
   await expect(owner.text('This could not be loaded')).toBeVisible();

@@ -49,6 +49,8 @@ export function useDates() {
       date,
       /** As `date`, but "Today" and "Yesterday" by name. */
       day,
+      /** "Jan 2027" */
+      month: (value: string) => dayjs(value).format(t('dates.monthFormat')),
       /** "03:30" */
       time: (moment: string) => wallClock(moment, timeZone).time,
       /** "7 Jan 03:30" */

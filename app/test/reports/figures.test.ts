@@ -5,8 +5,12 @@ const sold = [
   {day: '2027-01-01', cents: 20},
   {day: '2027-01-02', cents: -3},
 ];
+const dates = {
+  date: (day: string) => day.slice(5),
+  month: (day: string) => day.slice(0, 7),
+};
 const barsOf = (from: string, to: string) =>
-  overTime({from, to}, sold, [['Sold', day => day.cents]]);
+  overTime({from, to}, dates, sold, [['Sold', day => day.cents]]);
 
 test('a day with no trade keeps its place in a chart', () => {
   expect(barsOf('2026-12-30', '2027-01-02')).toEqual({

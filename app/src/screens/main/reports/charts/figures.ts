@@ -1,5 +1,5 @@
 import {addDays, daysBetween, sum} from '@steelyard/ledger';
-import type {DayRange} from '../../../../utils';
+import type {DayRange, useDates} from '../../../../utils';
 
 /** What a chart shows: for each series, an amount per label. */
 export interface ChartFigures {
@@ -16,12 +16,12 @@ const mostDayBars = 92;
 /** A bar for each day of the range, idle ones too; past a quarter, one for each month. */
 export function overTime<Day extends {day: string}>(
   {from, to}: Required<DayRange>,
+  dates: Pick<ReturnType<typeof useDates>, 'date' | 'month'>,
   days: readonly Day[],
   series: readonly [name: string, centsOf: (day: Day) => number][],
 ): Omit<ChartFigures, 'shape'> {
   const length = daysBetween(from, to) + 1;
-  const labelOf = (day: string) =>
-    length > mostDayBars ? day.slice(0, 7) : day.slice(5);
+  const labelOf = length > mostDayBars ? dates.month : dates.date;
   const bars = new Map(
     Array.from({length}, (_, index) => [
       labelOf(addDays(from, index)),

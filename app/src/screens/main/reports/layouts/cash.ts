@@ -57,7 +57,7 @@ export function cashCloseReport(
         title: t('reports.byDay'),
         chart: {
           shape: 'bars',
-          ...overTime(range, cash.days, [
+          ...overTime(range, dates, cash.days, [
             [receipts, day => day.receiptsCents],
             [payments, day => day.paymentsCents],
           ]),

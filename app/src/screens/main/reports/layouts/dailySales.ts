@@ -29,7 +29,7 @@ export function dailySalesReport(
         title: t('reports.byDay'),
         chart: {
           shape: 'stacked',
-          ...overTime(range, sales.days, [
+          ...overTime(range, dates, sales.days, [
             [own, day => day.ownCents],
             [consigned, day => day.consignedCents],
           ]),

@@ -60,7 +60,9 @@ export function profitReport(
         title: t('reports.byDay'),
         chart: {
           shape: 'bars',
-          ...overTime(range, profit.days, [[name, day => day.profitCents]]),
+          ...overTime(range, dates, profit.days, [
+            [name, day => day.profitCents],
+          ]),
         },
         columns: [
           t('dates.date'),
