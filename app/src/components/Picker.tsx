@@ -90,7 +90,11 @@ export function Picker<Item extends Pickable>({
       <View style={styles.search}>
         <SearchBox
           label={t('common.search')}
-          placeholder={t('common.searchHint')}
+          placeholder={t(
+            items.some(({phone}) => phone)
+              ? 'common.searchHint'
+              : 'common.searchNameHint',
+          )}
           value={query}
           onChange={typed => {
             setQuery(typed);

@@ -31,6 +31,7 @@ export const common = {
   void: 'Void',
   search: 'Search',
   searchHint: 'Name, phone or pinyin initials',
+  searchNameHint: 'Name or pinyin initials',
   noMatch: 'Nothing matches. Try fewer letters.',
   nothingToChoose: 'There is nothing to choose from yet.',
   loading: 'Loading',

@@ -1,6 +1,5 @@
 export const stock = {
   search: 'Search products',
-  searchHint: 'Name or pinyin initials',
   noMatch: 'No product matches',
   noneHint: 'Stock shows here once there are products.',
   belowZero: 'Below zero',

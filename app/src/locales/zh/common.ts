@@ -33,6 +33,7 @@ export const common: Chinese['common'] = {
   void: '作废',
   search: '搜索',
   searchHint: '名称、电话或拼音首字母',
+  searchNameHint: '名称或拼音首字母',
   noMatch: '没有找到，少输几个字试试。',
   nothingToChoose: '还没有可选的内容。',
   loading: '加载中',

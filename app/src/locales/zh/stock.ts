@@ -2,7 +2,6 @@ import type {Chinese} from '../types';
 
 export const stock: Chinese['stock'] = {
   search: '搜索商品',
-  searchHint: '名称或拼音首字母',
   noMatch: '没有符合条件的商品',
   noneHint: '添加商品后，库存会显示在这里。',
   belowZero: '负库存',

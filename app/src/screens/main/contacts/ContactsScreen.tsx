@@ -41,7 +41,7 @@ export default function ContactsScreen({
           <SearchBox
             label={t('common.search')}
             placeholder={t(
-              shown === 'staff' ? 'stock.searchHint' : 'common.searchHint',
+              shown === 'staff' ? 'common.searchNameHint' : 'common.searchHint',
             )}
             value={typed}
             onChange={setTyped}

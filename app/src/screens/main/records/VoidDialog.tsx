@@ -44,6 +44,7 @@ export interface VoidOptions {
 
 interface Props extends VoidOptions {
   record: LocalRecord;
+  title?: string;
   saveLabel?: string;
   onClose: () => void;
 }
@@ -54,6 +55,7 @@ export function VoidDialog({
   explainVoid,
   alsoVoid = [],
   onVoid,
+  title,
   saveLabel,
   onClose,
 }: Props) {
@@ -81,7 +83,7 @@ export function VoidDialog({
   return (
     <FormDialog
       danger
-      title={t('records.voidTitle')}
+      title={title ?? t('records.voidTitle')}
       form={form}
       saveLabel={saveLabel ?? t('common.void')}
       onClose={onClose}

@@ -78,6 +78,7 @@ export default function TicketScreen({
           {rewriting && (
             <VoidDialog
               record={shown}
+              title={t('sales.rewrite.action')}
               saveLabel={t('sales.rewrite.open')}
               explainVoid={explainRewrite}
               onVoid={({reason, occurredAt}) =>

@@ -106,7 +106,7 @@ export function LotSheet<
       top={
         <SearchBox
           label={t('stock.search')}
-          placeholder={t('stock.searchHint')}
+          placeholder={t('common.searchNameHint')}
           value={query}
           onChange={setQuery}
         />

@@ -71,7 +71,7 @@ export default function ProductsScreen() {
         <>
           <SearchBox
             label={t('stock.search')}
-            placeholder={t('stock.searchHint')}
+            placeholder={t('common.searchNameHint')}
             value={typed}
             onChange={setTyped}
           />

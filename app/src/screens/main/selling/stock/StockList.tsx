@@ -101,7 +101,7 @@ export function StockList(screen: Pick<ScreenProps, 'title' | 'footer'>) {
             <SearchBox
               grow
               label={t('stock.search')}
-              placeholder={t('stock.searchHint')}
+              placeholder={t('common.searchNameHint')}
               value={query}
               onChange={setQuery}
             />
