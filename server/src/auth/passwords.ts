@@ -15,7 +15,7 @@ import type {Caller} from './identify';
 import {minuteMs, quotas} from './quotas';
 import {hashPassword, matchesPassword} from './scrypt';
 import {endOtherSessions, findSessionByCodeSince} from './sessions';
-import {refund, spend} from './throttle';
+import {forgive, refund, spend} from './throttle';
 import {findAccount, openAccount, readAccount, type Account} from './users';
 
 type Store = Pick<Resources, 'db' | 'now'>;
@@ -37,14 +37,16 @@ async function refuseCommon(password: string): Promise<void> {
 
 async function replacePassword(
   {db}: Store,
-  userId: string,
+  {id, email}: Account,
   password: string,
   keptSessionId: string | null,
 ): Promise<void> {
   const hash = await hashPassword(password);
   await inTransaction(db, async tx => {
-    await storeHash(tx, userId, hash);
-    await endOtherSessions(tx, userId, keptSessionId);
+    await storeHash(tx, id, hash);
+    await endOtherSessions(tx, id, keptSessionId);
+    // Whoever forgot the old one has often used up its tries.
+    await forgive(tx, quotas.wrongPasswords(email));
   });
 }
 
@@ -89,16 +91,17 @@ export async function changePassword(
   {password, currentPassword, code}: PasswordChange,
 ): Promise<void> {
   await refuseCommon(password);
-  const {email} = await readAccount(services.db, userId);
+  const account = await readAccount(services.db, userId);
+  const visitor = {email: account.email, network};
   if (code) {
-    await redeemCode(services, {email, network}, code);
+    await redeemCode(services, visitor, code);
   } else if (currentPassword) {
-    await checkPassword(services, {email, network}, currentPassword);
+    await checkPassword(services, visitor, currentPassword);
   } else {
     await requireFreshSignIn(services, sessionId);
   }
   await spend(services, quotas.passwordChanges(userId));
-  await replacePassword(services, userId, password, sessionId);
+  await replacePassword(services, account, password, sessionId);
 }
 
 /** For whoever runs the server: creates or resets an account, and signs its devices out. */
@@ -116,5 +119,5 @@ export async function resetPassword(
   );
   await refuseCommon(password);
   const account = await openAccount(store.db, email, store.now());
-  await replacePassword(store, account.id, password, null);
+  await replacePassword(store, account, password, null);
 }

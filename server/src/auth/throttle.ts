@@ -31,6 +31,16 @@ const dropLastUse = statement(
   'UPDATE throttles SET uses = uses[:cardinality(uses) - 1] WHERE key = $1',
 );
 
+const dropUses = statement('DELETE FROM throttles WHERE key = ANY ($1)');
+
+/** Gives back every use. */
+export async function forgive(db: Db, quotas: Quota[]): Promise<void> {
+  await dropUses(
+    db,
+    quotas.map(({key}) => key),
+  );
+}
+
 /** Gives back what `spend` took. */
 export async function refund({db}: Meter, quotas: Quota[]): Promise<void> {
   for (const {key} of quotas) {

@@ -67,6 +67,14 @@ test('guessing a password is stopped, and its owner can still use a code', async
   expect((await server.signIn(email)).user.email).toBe(email);
 });
 
+test('a new password signs in at once, though the tries at the old one were used up', async () => {
+  const email = newEmail();
+  await atOnce(10, index => enter(email, `guess ${index}`));
+  expect(outcome(await enter(email, password))).toBe('429 too_many_requests');
+  await resetPassword(server.services, email, password);
+  expect(outcome(await enter(email, password))).toBe('201');
+});
+
 test('changing a password takes the current one, and signs other devices out', async () => {
   const {device, email} = await userWithPassword();
   const other = await server.signIn(email);
