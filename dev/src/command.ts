@@ -83,7 +83,7 @@ export function serveCommand(options: CommandOptions): Promise<ServingCommand> {
   });
 }
 
-export const ownerLogin = {
+const ownerLogin = {
   email: 'owner@example.com',
   password: 'cabbage before dawn',
 };

@@ -13,8 +13,7 @@ export {
   type StandIn,
   type StandInOptions,
 } from './standIn/standIn';
-export type {FailSwitch} from './standIn/switches';
 export {openStall, type CabbageStall} from './cabbageStall';
 export * from './command';
 export {startPostgres} from './postgres';
-export {Dice, seedSample, type Sample, type SampleOptions} from './sample';
+export {Dice, seedSample, type Sample} from './sample';

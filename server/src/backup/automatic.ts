@@ -8,7 +8,7 @@ import {backUp, backupName} from './backup';
 import {hasData} from './tables';
 
 // Counted apart, so that an upgrade that fails again and again can't push out the daily ones.
-export const backupsKept = {daily: 14, upgrade: 3};
+const backupsKept = {daily: 14, upgrade: 3};
 type Kind = keyof typeof backupsKept;
 
 /** Newest first. */

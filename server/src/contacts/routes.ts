@@ -6,10 +6,10 @@ import {
   type Contact,
 } from '@steelyard/ledger';
 import {statement} from '../db/sql';
+import {afterName, pageByName} from '../http/byName';
 import {found} from '../http/problem';
 import {route, type Route} from '../http/route';
 import {createRoute} from '../writer/routes';
-import {afterName, pageByName} from './byName';
 import {readContacts, selectContacts} from './rows';
 
 const listContacts = statement<Contact>(`${selectContacts}

@@ -1,6 +1,6 @@
 import {endpoints, invalid, type Product} from '@steelyard/ledger';
-import {afterName, pageByName} from '../contacts/byName';
 import {statement} from '../db/sql';
+import {afterName, pageByName} from '../http/byName';
 import {found} from '../http/problem';
 import {route, type Route} from '../http/route';
 import {createRoute} from '../writer/routes';

@@ -2,7 +2,7 @@ import {toQty, type Truckload, type TruckloadGoods} from '@steelyard/ledger';
 import {isVoided} from '../books/records';
 import {statement, type Db} from '../db/sql';
 
-export type NamedProduct = Pick<TruckloadGoods, 'productId' | 'name' | 'unit'>;
+type NamedProduct = Pick<TruckloadGoods, 'productId' | 'name' | 'unit'>;
 
 /** Adds the product's name and unit to each row `g` of a query that gives a "productId". */
 export const withProduct = (rows: string): string => `

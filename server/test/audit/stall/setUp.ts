@@ -3,7 +3,7 @@ import {lotName} from '../auditor/books';
 import {inBatches} from './sending';
 
 /** Each of these means something else in an hledger journal. */
-export const awkwardNames = [
+const awkwardNames = [
   'Wang\n    assets:stolen  999.00',
   'Li; the elder',
   'Zhao  and  sons',

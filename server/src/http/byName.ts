@@ -1,7 +1,7 @@
 import {field} from '@steelyard/ledger';
 import * as z from 'zod';
 import {nilId} from '../db/sql';
-import {readCursor, toPage} from '../http/paging';
+import {readCursor, toPage} from './paging';
 
 const nameKey = z.tuple([field.name, field.id]);
 
