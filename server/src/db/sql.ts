@@ -14,6 +14,12 @@ export function statement<Row extends QueryResultRow = QueryResultRow>(
     (await db.query<Row>({name, text, values})).rows;
 }
 
+/** For a statement that may fail before it is awaited, which Node would take for an unhandled error. */
+export function awaitedLater<Result>(sent: Promise<Result>): Promise<Result> {
+  sent.catch(() => {});
+  return sent;
+}
+
 /** `commit` sends COMMIT behind writes that are still on their way, which saves a round trip. */
 type Work<Result> = (
   tx: PoolClient,
@@ -36,7 +42,10 @@ async function within<Result>(
   let committed: Promise<void> | undefined;
   const commit = () => (committed ??= sendCommit(tx));
   try {
-    const [, result] = await Promise.all([tx.query(begin), work(tx, commit)]);
+    // If it fails, so does the work, which must be over before the connection is let go.
+    const begun = awaitedLater(tx.query(begin));
+    const result = await work(tx, commit);
+    await begun;
     await commit();
     tx.release();
     return result;

@@ -7,6 +7,7 @@ import {
 } from '@steelyard/ledger';
 import type {PoolClient} from 'pg';
 import type {Logger} from 'pino';
+import {awaitedLater} from '../db/sql';
 import {refusalOf} from '../http/failure';
 import {loadNamed, nameTasks, type Locked, type Task} from './load';
 import {lockStalls, type Posted} from './loadSql';
@@ -125,11 +126,10 @@ export async function postGroup(
       );
     results.push(...slice);
     const earlier = saving;
-    saving = Promise.all(
-      touched.map(each => save(tx, each, entriesIn(each, slice), hashOf)),
+    const saves = touched.map(each =>
+      awaitedLater(save(tx, each, entriesIn(each, slice), hashOf)),
     );
-    // It may fail before it is awaited, which Node would take for an unhandled error.
-    saving.catch(() => {});
+    saving = awaitedLater(Promise.all(saves));
     await earlier;
   }
 

@@ -23,15 +23,18 @@ const recordRow = (entry: Entry, requestHash: string) => ({
   body: entry.body,
 });
 
-/** Stores one stall's entries, and the rows of its working set that they changed. */
-export async function save(
+/**
+ * Stores one stall's entries, and the rows of its working set that they changed.
+ * What can't even be sent throws at once, so that no COMMIT is sent behind it.
+ */
+export function save(
   tx: PoolClient,
   books: WorkingSet,
   entries: Entry[],
   hashOf: (id: string) => string,
-): Promise<void> {
+): Promise<unknown> {
   if (entries.length === 0) {
-    return;
+    return Promise.resolve();
   }
   const numbered = (linesOf: (entry: Entry) => object[]) =>
     entries.flatMap(entry =>
@@ -40,7 +43,7 @@ export async function save(
   const newIds = new Set(entries.map(({id}) => id));
   const items = books.items.takeChanged();
 
-  await saveRows(tx, books.stall, {
+  return saveRows(tx, books.stall, {
     contacts: books.contacts.takeChanged(),
     products: books.products.takeChanged(),
     accounts: books.accounts.takeChanged(),

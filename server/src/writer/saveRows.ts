@@ -1,14 +1,15 @@
 import type {StallState} from '@steelyard/ledger';
+import {binaryArray, type TypeName} from '../db/binaryArray';
 import {statement, type Db} from '../db/sql';
 import {totals, writes, type SetName} from './saveSql';
 
 /** Foreign keys are checked when the whole statement ends, so the order of its parts is free. */
 function compose(sets: SetName[]) {
-  const arrays: {set: SetName; field: string; type: string}[] = [];
-  // Each field travels as one array, which PostgreSQL reads in half the time that JSON takes.
+  const arrays: {set: SetName; field: string; type: TypeName}[] = [];
+  // Each field travels as one array.
   const rowsOf = (set: SetName) => (fields: string) => {
     const columns = fields.split(',').map(each => {
-      const [field, type] = each.trim().split(' ') as [string, string];
+      const [field, type] = each.trim().split(' ') as [string, TypeName];
       return `unnest($${3 + arrays.push({set, field, type})}::${type}[]) AS "${field}"`;
     });
     return `(SELECT ${columns}) sent`;
@@ -25,12 +26,6 @@ function compose(sets: SetName[]) {
 /** One statement for each mix of sets, because a part costs time even when it has no rows. */
 const composed = new Map<string, ReturnType<typeof compose>>();
 
-/** pg quotes and escapes every element of an array, which ids, dates and numbers don't need. */
-const asArray = (type: string, values: unknown[]) =>
-  type === 'text' || type === 'jsonb'
-    ? values
-    : `{${values.map(value => value ?? 'NULL').join()}}`;
-
 export function saveRows(
   db: Db,
   {id, seq, closedThrough}: StallState,
@@ -45,7 +40,7 @@ export function saveRows(
   }
   const {arrays, write} = composed.get(mix)!;
   const values = arrays.map(({set, field, type}) =>
-    asArray(
+    binaryArray(
       type,
       sets[set].map(row => row[field as keyof object]),
     ),

@@ -53,9 +53,10 @@ async function gather(queue: Waiting[]): Promise<void> {
   }
 }
 
-/** A data exception or a broken constraint: one record's fault, not the database's. */
-const isRecordsFault = (error: unknown): error is pg.DatabaseError =>
-  error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');
+/** A value that its column can't hold, or a broken constraint: one record's fault, not the database's. */
+const isRecordsFault = (error: unknown): error is Partial<pg.DatabaseError> =>
+  (error as Error).name === 'RangeError' ||
+  (error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? ''));
 
 /**
  * The one way into a stall's books. Whatever arrives for a stall while its
@@ -112,35 +113,38 @@ export class Writer {
   }
 
   private async drain(stallId: string, queue: Waiting[]): Promise<void> {
-    // The embedded database works in this thread, so starting it early overlaps with nothing.
-    const isEmbedded = this.resources.db.options.max === 1;
-    await gather(queue);
     while (queue.length > 0) {
-      const group = takeGroup(queue);
-      await this.run(stallId, group);
-      this.statistics.noteWrites(group.length);
-      if (isEmbedded) {
-        await gather(queue);
+      // What follows a failed task would be posted out of order.
+      if (queue[0]!.job.failed) {
+        queue.shift();
+      } else {
+        await this.run(stallId, queue);
       }
     }
     this.queues.delete(stallId);
   }
 
-  private async run(stallId: string, waiting: Waiting[]): Promise<void> {
+  /** Takes its group only once it has a connection, so that all who came meanwhile share the commit. */
+  private async run(stallId: string, queue: Waiting[]): Promise<void> {
     const {db, now, log} = this.resources;
-    // What follows a failed task would be posted out of order.
-    const group = waiting.filter(({job}) => !job.failed);
-    if (group.length === 0) {
-      return;
-    }
+    let group: Waiting[] | undefined;
     try {
-      const {outcomes, stalls} = await inTransaction(db, (tx, commit) =>
-        postGroup({tx, commit}, stallId, group, now().toISOString(), log),
-      );
+      const {outcomes, stalls} = await inTransaction(db, async (tx, commit) => {
+        await gather(queue);
+        group = takeGroup(queue);
+        return postGroup(
+          {tx, commit},
+          stallId,
+          group,
+          now().toISOString(),
+          log,
+        );
+      });
       stalls.forEach(stall => this.news.tell(stall));
-      group.forEach(({job}, index) => settle(job, outcomes[index]!));
+      group!.forEach(({job}, index) => settle(job, outcomes[index]!));
+      this.statistics.noteWrites(outcomes.length);
     } catch (error) {
-      await this.recover(stallId, group, error);
+      await this.recover(stallId, group ?? takeGroup(queue), error);
     }
   }
 
@@ -156,7 +160,9 @@ export class Writer {
       }
     } else if (group.length > 1) {
       for (const task of group) {
-        await this.run(stallId, [task]);
+        if (!task.job.failed) {
+          await this.run(stallId, [task]);
+        }
       }
     } else if (error.constraint?.endsWith('_pkey')) {
       // An id that the record brings with it, or its id in the other stall.

@@ -96,3 +96,19 @@ test('a ticket whose cost cannot be worked out leaves the rest of its batch alon
     {status: 201},
   ]);
 });
+
+test('a ticket whose number no column can hold leaves the rest of a long batch alone', async () => {
+  const {get, post, ticket, ofCustomer, onTotalDebt} = await newStall();
+  const [{body: first}] = await post(ticket());
+  await server.db.query(
+    'UPDATE sales_days SET last_number = 2147483647 WHERE stall_id = $1',
+    [first.stallId],
+  );
+  const receipts = Array.from({length: 130}, () =>
+    ofCustomer('/cash-entries', {...onTotalDebt, amountCents: 1}),
+  );
+  const replies = await post(...receipts, ticket());
+  expect(replies.pop()).toMatchObject({status: 500, body: {code: 'internal'}});
+  expect(replies.map(({status}) => status)).toEqual(receipts.map(() => 201));
+  expect(await get(`/tickets/${first.id}`)).toMatchObject({paidCents: 130});
+});
