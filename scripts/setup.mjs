@@ -77,6 +77,7 @@ const parts = {
         entryPoints: {
           steelyard: 'server/src/command/main.ts',
           serverThread: 'server/src/command/serverThread.ts',
+          engineThread: 'server/src/db/embedded/engineThread.ts',
         },
         outdir: 'dist',
         outExtension: {'.js': '.mjs'},

@@ -8,4 +8,5 @@ const home =
 
 export const migrationsDir = join(home, 'migrations');
 export const serverThreadFile = join(home, 'serverThread.mjs');
+export const engineThreadFile = join(home, 'engineThread.mjs');
 export const bundledWebDir = join(home, 'web');

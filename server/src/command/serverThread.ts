@@ -16,6 +16,8 @@ if (database.kind === 'embedded' && !hasDatabase(database.dataDir)) {
 }
 const server = await startServer({
   ...settings,
+  database:
+    database.kind === 'embedded' ? {...database, inOwnThread: true} : database,
   mail: smtp && smtpSender(smtp.url, smtp.from),
   webDir: bundledWebDir,
   log,

@@ -5,7 +5,7 @@ import {createPool, type Database} from './pool';
 
 export type Location =
   | {kind: 'postgres'; url: string}
-  | {kind: 'embedded'; dataDir: string}
+  | {kind: 'embedded'; dataDir: string; inOwnThread?: boolean}
   | {kind: 'memory'};
 
 async function openPostgres(url: string, log: Logger): Promise<Database> {
@@ -34,5 +34,5 @@ async function openPostgres(url: string, log: Logger): Promise<Database> {
 export function openDatabase(at: Location, log: Logger): Promise<Database> {
   return at.kind === 'postgres'
     ? openPostgres(at.url, log)
-    : openEmbedded(at.kind === 'embedded' ? at.dataDir : undefined, log);
+    : openEmbedded(at.kind === 'embedded' ? at : {}, log);
 }

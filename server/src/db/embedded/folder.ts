@@ -13,7 +13,7 @@ import {join} from 'node:path';
 import {tryLock} from 'fs-native-extensions';
 import {syncToDisk} from '../../disk';
 import {Failure, reasonOf} from '../../failure';
-import {Engine} from './engine';
+import type {Engine} from './engine';
 
 const ownNames = /^(lock|database|backups)$/;
 
@@ -65,13 +65,18 @@ export function lockDataDir(dataDir: string): () => void {
 }
 
 /** A new database gets its name only once it is whole, so a first start that is cut short does no harm. */
-export async function databaseFolder(dataDir: string): Promise<string> {
+export async function databaseFolder(
+  dataDir: string,
+  engineOn: (folder: string) => Engine,
+): Promise<string> {
   const folder = folderIn(dataDir);
   if (!hasDatabase(dataDir)) {
     const draft = `${folder}.partial`;
     await rm(draft, {recursive: true, force: true});
     mkdirSync(draft, {mode: 0o700});
-    await (await new Engine(draft).start()).close();
+    const engine = engineOn(draft);
+    await engine.start();
+    await engine.stop();
     for (const name of ['.', ...(await readdir(draft, {recursive: true}))]) {
       syncToDisk(join(draft, name));
     }

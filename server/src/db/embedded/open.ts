@@ -3,14 +3,29 @@ import type {Logger} from 'pino';
 import {Failure, reasonOf} from '../../failure';
 import {repeat} from '../../repeat';
 import {createPool, type Database} from '../pool';
-import {Engine} from './engine';
+import {DirectEngine, type Engine} from './engine';
 import {databaseFolder, lockDataDir} from './folder';
+import {ThreadedEngine} from './threadedEngine';
 import {keepUp} from './upkeep';
 import {Wire} from './wire';
 
-async function startEngine(dataDir?: string): Promise<Engine> {
+export interface EmbeddedOptions {
+  /** With none, the database lives in memory. */
+  dataDir?: string;
+  /** So that it works while requests are read and answered. Only the built server can. */
+  inOwnThread?: boolean;
+}
+
+async function startEngine({
+  dataDir,
+  inOwnThread,
+}: EmbeddedOptions): Promise<Engine> {
+  const engineOn = (folder?: string) =>
+    new (inOwnThread ? ThreadedEngine : DirectEngine)(folder);
   try {
-    const engine = new Engine(dataDir && (await databaseFolder(dataDir)));
+    const engine = engineOn(
+      dataDir && (await databaseFolder(dataDir, engineOn)),
+    );
     await engine.start();
     return engine;
   } catch (error) {
@@ -21,14 +36,14 @@ async function startEngine(dataDir?: string): Promise<Engine> {
   }
 }
 
-/** With no `dataDir`, the database lives in memory. */
 export async function openEmbedded(
-  dataDir: string | undefined,
+  options: EmbeddedOptions,
   log: Logger,
 ): Promise<Database> {
+  const {dataDir} = options;
   const unlock = dataDir ? lockDataDir(dataDir) : undefined;
   try {
-    const engine = await startEngine(dataDir);
+    const engine = await startEngine(options);
     const pool = createPool(
       {
         stream: () => new Wire(engine),

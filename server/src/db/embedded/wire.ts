@@ -40,10 +40,14 @@ export class Wire extends Duplex {
       reply => {
         // A turn of the event loop lets waiting requests in, to share the next commit.
         setImmediate(() => this.push(reply));
-        done();
       },
-      error => done(Object.assign(error, {severity: 'FATAL'})),
+      error =>
+        setImmediate(() =>
+          this.destroy(Object.assign(error, {severity: 'FATAL'})),
+        ),
     );
+    // Not once it is answered: the engine must have the next statement when it ends this one.
+    done();
   }
 
   override _final(done: () => void) {
