@@ -103,6 +103,32 @@ test('the preview names each bad row and file, and only good products come in', 
   });
 });
 
+test('a list in an unclear encoding is imported in the one that the Owner chooses', async ({
+  stall,
+  owner,
+  page,
+}) => {
+  await page.goto('/me/import/contacts');
+  await new ImportPage(owner).choose({
+    name: 'list.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Name,Balance\r\nMüller,80', 'latin1'),
+  });
+  await expect(
+    owner.text(/encoding of this file’s text is unclear/),
+  ).toBeVisible();
+  await page.getByRole('radio', {name: 'GBK'}).click();
+  await expect(owner.text('M黮ler')).toBeVisible();
+  await page.getByRole('radio', {name: 'Western'}).click();
+  await expect(owner.text('Müller')).toBeVisible();
+  await owner.expectAccessible();
+  await owner.press('Import 1 row');
+  await expect(owner.text('1 row was imported.')).toBeVisible();
+  expect(await stall.read('/contacts')).toMatchObject({
+    items: [{name: 'Müller', balanceCents: 8_000}],
+  });
+});
+
 test('an Owner exports the books, where a name such as =1+1 stays text', async ({
   stall,
   owner,

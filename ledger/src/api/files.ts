@@ -13,7 +13,7 @@ export const fileFaults = {
   unreadable:
     'This is not an .xlsx or .csv file, or it is damaged or has a password. Save it as .xlsx.',
   unknown_encoding:
-    'The text of this file is in an unknown encoding. Save it as .xlsx, or as "CSV UTF-8".',
+    'The encoding of this file’s text is unclear. Choose one, or save the file as .xlsx or "CSV UTF-8".',
   open_quote: 'A quotation mark in this file is never closed.',
   no_header:
     'No row has the headers that are needed, such as Name. Start from the template.',
@@ -97,11 +97,20 @@ export type FileLanguage = z.output<typeof inLanguage>['language'];
 const importList = z.enum(['contacts', 'products']);
 export type ImportList = z.infer<typeof importList>;
 
+/** What a spreadsheet saves a .csv in, other than Unicode. GB18030 takes in GBK, and Windows-1252 Latin-1. */
+export const csvEncodings = ['gb18030', 'big5', 'windows-1252'] as const;
+export type CsvEncoding = (typeof csvEncodings)[number];
+
 const importCall = {
   method: 'POST',
   access: 'books.manage',
-  /** `kind` is that of the contacts whose row and header give none. */
-  query: z.object({list: importList, kind: contactKind.default('customer')}),
+  query: z.object({
+    list: importList,
+    /** Of the contacts whose row and header give none. */
+    kind: contactKind.default('customer'),
+    /** For a .csv that is refused with `unknown_encoding`. */
+    encoding: z.enum(csvEncodings).optional(),
+  }),
   upload: {mostBytes: importLimits.bytes},
   reply: importResult,
 } as const;

@@ -1,4 +1,5 @@
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
+import iconv from 'iconv-lite';
 import {columns, readCases} from '../reads/support';
 import {preview, upload, xlsx} from './support';
 
@@ -7,19 +8,16 @@ const stallCase = readCases();
 const clean =
   'Name,Phone,Balance\n老王,13800138000,1234.50\n李姐,05361234567,-80\n';
 
+const inChinese = header => clean.replace(/.*/, header);
+
 const saved = {
   clean: () => clean,
   'with a byte order mark and CRLF': () =>
     `\ufeff${clean.replaceAll('\n', '\r\n')}`,
   'as Unicode text': () =>
     Buffer.from(`\ufeff${clean.replaceAll(',', '\t')}`, 'utf16le'),
-  'in GBK': () =>
-    Buffer.from(
-      clean
-        .replace('老王', '\xc0\xcf\xcd\xf5')
-        .replace('李姐', '\xc0\xee\xbd\xe3'),
-      'latin1',
-    ),
+  'in GBK': () => iconv.encode(inChinese('姓名,电话,余额'), 'gbk'),
+  'in Big5': () => iconv.encode(inChinese('客戶名稱,聯絡電話,餘額'), 'big5'),
   'with semicolons and decimal commas': () =>
     'sep=;\nNAME;phone no.;Opening_Balance\n老王;13800138000;1.234,50\n李姐;05361234567;-80',
   'with a title, empty rows, formats and totals': () =>
@@ -60,6 +58,54 @@ stallCase('a list gives the same contacts however it was saved', async s => {
 });
 
 stallCase(
+  'a file that could be in several encodings is read only in the one that is chosen',
+  async s => {
+    for (const [encoding, names] of [
+      ['gb18030', ['张伟', '陳記菜檔']],
+      ['big5', ['張偉', '陳記菜檔']],
+      ['windows-1252', ['Müller', 'Muñoz']],
+      ['windows-1252', ['José O’Brien', 'Café €']],
+    ]) {
+      const file = iconv.encode(['Name', ...names].join('\r\n'), encoding);
+      for (const path of ['/import/preview', '/import']) {
+        const {body} = await upload(s, `${path}?list=contacts`, file);
+        expect(body.fileFault).toBe('unknown_encoding');
+      }
+      const {rows} = await preview(s, file, `contacts&encoding=${encoding}`);
+      expect(rows.map(row => row.name)).toEqual(names);
+    }
+    const western = Buffer.from('Name\nJosé Ruiz', 'latin1');
+    expect(
+      (await upload(s, '/import?list=contacts&encoding=big5', western)).body,
+    ).toMatchObject({fileFault: 'unknown_encoding'});
+  },
+);
+
+stallCase(
+  'where decimals are written both ways, 20.000 is not taken for twenty',
+  async s => {
+    const rows = [
+      ['Name', 'Balance'],
+      ['P', '20.000'],
+      ['Q', '12,50'],
+    ];
+    for (const file of [
+      await xlsx({Sheet1: rows}),
+      [...rows, ['R', '7.5']].map(row => row.join(';')).join('\n'),
+    ]) {
+      expect((await preview(s, file)).rows[0]).toMatchObject({
+        status: 'bad',
+        faults: [{reason: 'ambiguous_number'}],
+      });
+    }
+  },
+);
+
+stallCase('a no-break space in a name becomes a plain one', async s => {
+  expect((await preview(s, 'Name\nAnn\u00a0Lee')).rows[0].name).toBe('Ann Lee');
+});
+
+stallCase(
   'a column that is not understood is named, not guessed at',
   async s => {
     expect(
@@ -81,7 +127,9 @@ stallCase('a file that cannot be read is refused with its cause', async s => {
     ['no_header', ''],
     ['no_header', '老王,13800138000,80'],
     ['repeated_column', 'Name,Balance,欠款\nP,1,2'],
-    ['unknown_encoding', Buffer.from('Name\nJosé Ruiz', 'latin1')],
+    ['no_header', '老王,客户,80\n李姐,货主,5'],
+    ['no_header', 'Customers\nWho,Phone,Balance\nP,139,80'],
+    ['unknown_encoding', Buffer.from('\xef\xbb\xbfName\nJos\xe9', 'latin1')],
     ['open_quote', 'Name,Balance\n"P,1\nQ,2'],
     ['several_sheets', await xlsx({客户: list, 供应商: list})],
     ['unreadable', (await xlsx({list})).subarray(0, 900)],

@@ -12,6 +12,8 @@ export const files = {
     },
     safe: 'You see each row before anything is added. Importing a file twice adds nothing.',
     kind: 'Kind, where the file gives none',
+    encoding: 'Choose the encoding in which the names read right',
+    encodings: {gb18030: 'GBK', big5: 'Big5', 'windows-1252': 'Western'},
     template: 'Get the template',
     choose: 'Choose a file',
     chooseAnother: 'Another file',

@@ -12,6 +12,8 @@ export const files: Chinese['files'] = {
     },
     safe: '导入前可以逐行核对。同一个文件导入两次，不会重复添加。',
     kind: '没写类型的行算作',
+    encoding: '选一种编码，让名称不是乱码',
+    encodings: {gb18030: '简体', big5: '繁体', 'windows-1252': '西文'},
     template: '获取模板',
     choose: '选择文件',
     chooseAnother: '换个文件',
@@ -52,7 +54,8 @@ export const files: Chinese['files'] = {
     fileFaults: {
       unreadable:
         '这不是 .xlsx 或 .csv 文件，或者文件已损坏、设了密码。请另存为 .xlsx。',
-      unknown_encoding: '认不出文件的文字编码。请另存为 .xlsx 或“CSV UTF-8”。',
+      unknown_encoding:
+        '认不准文件的文字编码。请选一种编码，或另存为 .xlsx 或“CSV UTF-8”。',
       open_quote: '文件里有一个引号没有配对。',
       no_header: '找不到“名称”等必需的表头。可以照着模板填。',
       repeated_column: '有两列意思相同。请删掉一列或改个表头。',

@@ -14,12 +14,12 @@ export interface Header extends SheetRow {
 }
 
 /** How many filled rows may stand above the header. */
-export const mostTitleRows = 20;
+const mostTitleRows = 20;
 export const mostColumns = 256;
 
 // "(元)" is only a remark, but "(万元)" changes what the figures mean.
 const withoutRemark = (header: string) =>
-  /万|千元|分\s*[)）]|cents|thousand|000/i.test(header)
+  /[万萬]|千元|分\s*[)）]|cents|thousand|000/i.test(header)
     ? header
     : header.replace(/[(（[].*/s, '');
 
@@ -41,14 +41,21 @@ const needed: Record<ImportList, ImportColumn[]> = {
 };
 
 /** A title such as "Customers" reads as a header too, so the row that names the most columns wins. */
-export const findHeader = (
+export const fullestRow = (
   rows: SheetRow[],
   list: ImportList,
 ): Header | undefined =>
   rows
     .slice(0, mostTitleRows + 1)
     .map(row => asHeader(row, list))
-    .filter(({columns}) =>
-      needed[list].every(column => columns.includes(column)),
-    )
     .sort((a, b) => b.known - a.known)[0];
+
+export function findHeader(
+  rows: SheetRow[],
+  list: ImportList,
+): Header | undefined {
+  const fullest = fullestRow(rows, list);
+  return needed[list].every(column => fullest?.columns.includes(column))
+    ? fullest
+    : undefined;
+}

@@ -1,6 +1,6 @@
 import {readTyped, type TypedNumber} from '@steelyard/ledger';
 
-/** Undefined where nothing in the file tells. */
+/** Undefined where nothing in the file tells, or its figures disagree. */
 export type DecimalMark = '.' | ',' | undefined;
 
 /** Without currency or spaces, and with an accountant's "(80)" or "80-" as "-80". */
@@ -14,15 +14,23 @@ const figureOf = (cell: string) =>
 export const isBlank = (cell: string): boolean =>
   /^[-–—]*$/.test(figureOf(cell));
 
-/** One figure such as "12,50" or "1,234.5" tells how the whole file writes its decimals. */
-export function decimalMarkOf(cells: (string | undefined)[]): DecimalMark {
+/**
+ * One figure such as "12,50" or "1,234.5" tells how the whole file writes its decimals.
+ * `delimiter` is a .csv's.
+ */
+export function decimalMarkOf(
+  cells: (string | undefined)[],
+  delimiter: string | undefined,
+): DecimalMark {
   const figures = cells.map(cell => figureOf(cell ?? ''));
-  if (figures.some(figure => /\.\d\d?$|^-?0\.|,\d{3}\./.test(figure))) {
-    return '.';
+  const shows = (mark: RegExp) => figures.some(figure => mark.test(figure));
+  // A workbook's own numbers always come with a point.
+  const point = !delimiter || shows(/\.\d\d?$|^-?0\.|,\d{3}\./);
+  if (shows(/,\d\d?$|^-?0,|\.\d{3},/)) {
+    return point ? undefined : ',';
   }
-  return figures.some(figure => /,\d\d?$|^-?0,|\.\d{3},/.test(figure))
-    ? ','
-    : undefined;
+  // Where a comma parts the cells, the program that saved them writes a decimal point.
+  return point || delimiter === ',' ? '.' : undefined;
 }
 
 export function readFigure(

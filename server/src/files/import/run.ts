@@ -33,7 +33,7 @@ async function readFile({db, params, query, body}: ImportCall) {
     ignoredColumns,
     kind = query.kind,
     ...table
-  } = await readTable(body, query.list);
+  } = await readTable(body, query);
   const rows = withoutTotal(
     table.rows.map(row =>
       query.list === 'contacts'

@@ -1,6 +1,7 @@
 import {
   importLimits,
   type ContactKind,
+  type CsvEncoding,
   type ImportColumn,
   type ImportList,
 } from '@steelyard/ledger';
@@ -27,12 +28,17 @@ export interface Table {
   decimalMark: DecimalMark;
 }
 
-async function findList(bytes: Buffer, list: ImportList) {
+interface Asked {
+  list: ImportList;
+  encoding?: CsvEncoding;
+}
+
+async function findList(bytes: Buffer, {list, encoding}: Asked) {
   const sheets: {rows: SheetRow[]; name?: string; delimiter?: string}[] = isZip(
     bytes,
   )
     ? await readXlsx(bytes)
-    : [await readCsv(bytes, list)];
+    : [await readCsv(bytes, list, encoding)];
   const lists = sheets.flatMap(sheet => {
     const header = findHeader(sheet.rows, list);
     return header ? [{...sheet, header}] : [];
@@ -65,17 +71,16 @@ function byColumn({columns}: Header, cells: string[]) {
   cells.forEach((cell, index) => {
     const column = columns[index];
     if (column && cell) {
-      found[column] = found[column] ? `${found[column]}; ${cell}` : cell;
+      // Copied from a web page, a name would not be found by typing it.
+      const text = cell.replaceAll('\u00a0', ' ');
+      found[column] = found[column] ? `${found[column]}; ${text}` : text;
     }
   });
   return found;
 }
 
-export async function readTable(
-  bytes: Buffer,
-  list: ImportList,
-): Promise<Table> {
-  const {header, delimiter, ...sheet} = await findList(bytes, list);
+export async function readTable(bytes: Buffer, asked: Asked): Promise<Table> {
+  const {header, delimiter, ...sheet} = await findList(bytes, asked);
   refuseRepeats(header);
   const body = sheet.rows.filter(
     ({row, cells}) =>
@@ -97,6 +102,11 @@ export async function readTable(
     cells: byColumn(header, cells),
     overflows: cells.length > width && !(allTrail && body.length > 1),
   }));
+  // With no header, a first row whose kind is "Customer" passes for one.
+  const names = rows.flatMap(({cells}) => cells.name ?? []);
+  if (names.length > 0 && names.every(kindNamed)) {
+    throw badFile('no_header');
+  }
   const figures = rows.flatMap(({cells}) => [
     cells.balance,
     cells.price,
@@ -110,9 +120,6 @@ export async function readTable(
       (cell, index) => cell && !header.columns[index],
     ),
     kind: kindNamed(header.cells[header.columns.indexOf('name')]!),
-    // Where a comma parts the cells, the program that saved them writes a decimal point.
-    decimalMark: delimiter
-      ? (decimalMarkOf(figures) ?? (delimiter === ',' ? '.' : undefined))
-      : '.',
+    decimalMark: decimalMarkOf(figures, delimiter),
   };
 }

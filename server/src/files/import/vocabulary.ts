@@ -5,9 +5,21 @@ import type {
   Unit,
 } from '@steelyard/ledger';
 
+/** The characters of the words below, as traditional Chinese writes them. */
+const traditional =
+  '稱戶顧買貨銷託應來單類別聯繫係絡電話機號碼備註說餘額結產計價認數庫進總個隻頁匯彙製導';
+const simplified =
+  '称户顾买货销托应来单类别联系系络电话机号码备注说余额结产计价认数库进总个只页汇汇制导';
+
+const simplify = (text: string) =>
+  text.replace(
+    /\p{sc=Han}/gu,
+    character => simplified[traditional.indexOf(character)] ?? character,
+  );
+
 /** A word without its case, width, spaces and punctuation. */
 export const bare = (text: string): string =>
-  text
+  simplify(text)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
@@ -50,7 +62,7 @@ export const columnNamed: Record<
     name: `(full|contact)?name|姓名|名称|名字|往来单位|${Object.values(kinds).join('|')}`,
     kind: '(contact)?(kind|type)|(往来)?(类型|类别)|身份',
     phone:
-      '(phone|telephone|tel|mobile|cell)(phone)?(number|no)?|(联系)?(电话|手机)(号码?)?|联系方式',
+      '(phone|telephone|tel|mobile|cell)(phone)?(number|no)?|(联系|联络)?(电话|手机)(号码?)?|联系方式',
     note: 'notes?|remarks?|comments?|memo|备注|说明',
     balance:
       '(opening)?(balance|debt)|opening|owes|owing|(amount)?owed|(期初)?(余额|欠款|结欠|尚欠|应收款?|应付款?)(金?额|余额)?|期初',
@@ -68,7 +80,7 @@ export const columnNamed: Record<
 
 /** Vaguer headers, which count only where no other column has their meaning. */
 export const columnHinted: typeof columnNamed = {
-  contacts: glossary({name: 'contacts?|联系人', balance: 'amount|金额'}),
+  contacts: glossary({name: 'contacts?|联系人|联络人', balance: 'amount|金额'}),
   products: glossary({value: 'amount|金额'}),
 };
 
@@ -78,5 +90,5 @@ export const isFooter = (text: string): boolean =>
     bare(text),
   ) ||
   /^(notes?|source|(prepared|printed|exported|generated)( \w+)?|制表.{0,2}|打印..|导出..|备?注|说明)\s*[:：]/i.test(
-    text,
+    simplify(text),
   );

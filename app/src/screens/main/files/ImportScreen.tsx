@@ -1,4 +1,4 @@
-import {contactKinds, type ImportList} from '@steelyard/ledger';
+import {contactKinds, csvEncodings, type ImportList} from '@steelyard/ledger';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -60,7 +60,10 @@ export default function ImportScreen({
   const {t} = useTranslation();
   const list = route.params.list === 'products' ? 'products' : 'contacts';
   const [kind, setKind] = useState(kindOf(route.params.kind));
-  const {file, busy, error, choose, confirm} = useImport({list, kind});
+  const {file, encoding, busy, error, choose, confirm} = useImport({
+    list,
+    kind,
+  });
   const count = file ? rowsToAdd(file.result) : 0;
 
   const buttons = file ? (
@@ -99,6 +102,19 @@ export default function ImportScreen({
       footer={
         <>
           <ImportFailure error={error} />
+          {encoding && (
+            <Labelled label={t('files.import.encoding')}>
+              <Choice
+                label={t('files.import.encoding')}
+                options={csvEncodings.map(value => ({
+                  value,
+                  label: t(`files.import.encodings.${value}`),
+                }))}
+                {...encoding}
+                disabled={busy}
+              />
+            </Labelled>
+          )}
           {buttons}
         </>
       }>
