@@ -1,10 +1,17 @@
 import type {Paper} from './sheet';
 
+/** A head that a new page repeats, and rows that each stay on one page if they can. */
+export interface Section<Line> {
+  head: Line[];
+  rows: Line[][];
+}
+
 /** A sheet with everything in its place. Lengths are printer dots, eight to the millimetre. */
 export interface Drawing {
   paper: Paper;
   width: number;
-  lines: DrawnLine[];
+  head: DrawnLine[];
+  sections: Section<DrawnLine>[];
 }
 
 export interface DrawnLine {
@@ -22,9 +29,20 @@ export interface Run {
   inverted: boolean;
 }
 
+export const plain = {scale: 1, strong: false, inverted: false};
+
 export const cellDots = 12;
 export const lineDots = 30;
 export const dotsPerMm = 8;
+
+/** The whole sheet, as on a roll. */
+export const linesOf = <Line>(sheet: {
+  head: Line[];
+  sections: Section<Line>[];
+}): Line[] => [
+  ...sheet.head,
+  ...sheet.sections.flatMap(({head, rows}) => [...head, ...rows.flat()]),
+];
 
 export const heightOf = (lines: readonly DrawnLine[]): number =>
   lines.reduce((total, line) => total + line.height, 0);
@@ -35,12 +53,3 @@ export const textOf = (lines: readonly DrawnLine[]): string =>
     .filter(line => line.runs.length > 0)
     .map(line => line.runs.map(run => run.text.trim()).join(' '))
     .join('\n');
-
-/** Parts of about equal length, none of more than so many lines. */
-export function split(lines: DrawnLine[], mostLines: number): DrawnLine[][] {
-  const length = Math.ceil(lines.length / mostLines);
-  const each = Math.ceil(lines.length / length);
-  return Array.from({length}, (_, part) =>
-    lines.slice(part * each, (part + 1) * each),
-  );
-}

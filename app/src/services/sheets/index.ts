@@ -1,6 +1,17 @@
-export * from './drawing';
+export {
+  cellDots,
+  dotsPerMm,
+  heightOf,
+  lineDots,
+  linesOf,
+  textOf,
+  type Drawing,
+  type DrawnLine,
+  type Run,
+} from './drawing';
 export type {SharedFile} from './file';
 export {cellsOf} from './layout/text';
+export {pagesOf} from './pages';
 export {shareFiles, sharesByDownload} from './shareFiles';
 export * from './sheet';
 

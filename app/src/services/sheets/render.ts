@@ -1,11 +1,18 @@
 import {Buffer} from 'buffer';
 import {commands, transform, type BaseCommand} from 'receiptline';
-import {cellDots, lineDots, type Drawing, type DrawnLine} from './drawing';
+import {
+  cellDots,
+  lineDots,
+  linesOf,
+  plain,
+  type Drawing,
+  type DrawnLine,
+} from './drawing';
 import {layOut} from './layout';
 import {lineCells, type Paper, type PaperWidth, type Sheet} from './sheet';
 
-const render = (sheet: Sheet, paper: Paper, command: BaseCommand) =>
-  transform(layOut(sheet, lineCells[paper]), {
+const render = (markup: string[], paper: Paper, command: BaseCommand) =>
+  transform(markup.join('\n'), {
     cpl: lineCells[paper],
     // GBK, which every Chinese printer has. What it lacks is printed as "?".
     encoding: 'cp936',
@@ -24,14 +31,16 @@ const escPos: BaseCommand = {
 };
 
 export const toBytes = (sheet: Sheet, paper: PaperWidth): Uint8Array =>
-  Buffer.from(render(sheet, paper, escPos), 'binary');
+  Buffer.from(
+    render(linesOf(layOut(sheet, lineCells[paper])), paper, escPos),
+    'binary',
+  );
 
 /**
  * Notes where receiptline puts each run of text. Its own SVG has an element
  * for each letter, which is too many native views for a long statement.
  */
-export function toDrawing(sheet: Sheet, paper: Paper): Drawing {
-  const plain = {scale: 1, strong: false, inverted: false};
+function draw(markup: string[], paper: Paper): DrawnLine[] {
   const newLine = (): DrawnLine => ({height: lineDots, rule: false, runs: []});
   const lines: DrawnLine[] = [];
   let line = newLine();
@@ -44,7 +53,7 @@ export function toDrawing(sheet: Sheet, paper: Paper): Drawing {
       return '';
     };
 
-  render(sheet, paper, {
+  render(markup, paper, {
     ...commands.base,
     absolute: noting(cells => (x = cells * cellDots)),
     relative: noting(cells => (x += cells * cellDots)),
@@ -64,5 +73,19 @@ export function toDrawing(sheet: Sheet, paper: Paper): Drawing {
       line = newLine();
     }),
   });
-  return {paper, width: lineCells[paper] * cellDots, lines};
+  // receiptline takes an empty document for one blank line.
+  return markup.length > 0 ? lines : [];
+}
+
+export function toDrawing(sheet: Sheet, paper: Paper): Drawing {
+  const laidOut = layOut(sheet, lineCells[paper]);
+  return {
+    paper,
+    width: lineCells[paper] * cellDots,
+    head: draw(laidOut.head, paper),
+    sections: laidOut.sections.map(({head, rows}) => ({
+      head: draw(head, paper),
+      rows: rows.map(row => draw(row, paper)),
+    })),
+  };
 }

@@ -1,12 +1,19 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
 import {Loading} from '../../../components';
-import {split, textOf, type Drawing} from '../../../services/sheets';
+import {linesOf, textOf, type Drawing} from '../../../services/sheets';
 import {space, themedStyles} from '../../../theme';
 import {paperColor, SheetPicture} from './SheetPicture';
 
 const stripLines = 50;
 const largestScale = 0.8;
+
+function stripsOf(drawing: Drawing) {
+  const lines = linesOf(drawing);
+  return Array.from({length: Math.ceil(lines.length / stripLines)}, (_, n) =>
+    lines.slice(n * stripLines, (n + 1) * stripLines),
+  );
+}
 
 interface Props {
   drawing: Drawing | undefined;
@@ -18,10 +25,7 @@ interface Props {
 export function SheetPreview({drawing, behind}: Props) {
   const styles = useStyles();
   const [room, setRoom] = useState(0);
-  const strips = useMemo(
-    () => split(drawing?.lines ?? [], stripLines),
-    [drawing],
-  );
+  const strips = useMemo(() => drawing && stripsOf(drawing), [drawing]);
   return (
     <View
       style={styles.frame}

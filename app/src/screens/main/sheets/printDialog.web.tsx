@@ -1,21 +1,31 @@
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
-import {dotsPerMm, heightOf, type Drawing} from '../../../services/sheets';
+import {
+  dotsPerMm,
+  heightOf,
+  linesOf,
+  pagesOf,
+  type Drawing,
+} from '../../../services/sheets';
 import {SheetPicture} from './SheetPicture';
 
 const id = 'printed-sheet';
 const tailMm = 8;
+/** Fits within the margins of both A4 and Letter. */
+const page = {widthMm: 160, lengthMm: 245};
 
-function printRules({paper, width, lines}: Drawing): string {
+function printRules(drawing: Drawing): string {
+  const {paper, width} = drawing;
   const onRoll = paper !== 'page';
-  const lengthMm = heightOf(lines) / dotsPerMm + tailMm;
+  const lengthMm = heightOf(linesOf(drawing)) / dotsPerMm + tailMm;
   return `
     @page { ${onRoll ? `size: ${paper}mm ${Math.max(lengthMm, paper)}mm; margin: 0` : 'margin: 15mm'} }
     @media screen { #${id} { display: none } }
     @media print {
       html, body { display: block !important; height: auto !important; overflow: visible !important; background: none !important; color-scheme: light !important }
       body > :not(#${id}) { display: none !important }
-      #${id} { width: ${onRoll ? width / dotsPerMm : 160}mm; max-width: 100%; margin: 0 auto; padding-top: 2mm }
+      #${id} { width: ${onRoll ? width / dotsPerMm : page.widthMm}mm; max-width: 100%; margin: 0 auto; padding-top: 2mm }
+      #${id} div + div { break-before: page }
       #${id} svg { display: block; width: 100%; height: auto }
     }`;
 }
@@ -33,14 +43,22 @@ export function openPrintDialog(drawing: Drawing): void {
   const holder = document.body.appendChild(document.createElement('div'));
   holder.id = id;
   const root = createRoot(holder);
-  // With a picture for each line, pages break between lines.
-  const pictures = drawing.lines.map((line, index) => (
-    <SheetPicture
-      key={index}
-      lines={[line]}
-      widthDots={drawing.width}
-      scale={1}
-    />
+  const pageDots =
+    drawing.paper === 'page'
+      ? (page.lengthMm / page.widthMm) * drawing.width
+      : Infinity;
+  // With a picture for each line, smaller paper still breaks between lines.
+  const pictures = pagesOf(drawing, pageDots).map((lines, number) => (
+    <div key={number}>
+      {lines.map((line, index) => (
+        <SheetPicture
+          key={index}
+          lines={[line]}
+          widthDots={drawing.width}
+          scale={1}
+        />
+      ))}
+    </div>
   ));
   flushSync(() => root.render(pictures));
 

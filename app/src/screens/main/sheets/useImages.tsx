@@ -3,15 +3,15 @@ import {useEffect, useRef, useState} from 'react';
 import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
 import type Svg from 'react-native-svg';
 import {
-  split,
+  pagesOf,
   type Drawing,
   type DrawnLine,
   type SharedFile,
 } from '../../../services/sheets';
 import {SheetPicture} from './SheetPicture';
 
-/** About 12,000 pixels, which a phone's bitmap and a browser's canvas can both hold. */
-const imageLines = 400;
+/** As tall as a phone's bitmap and a browser's canvas can both hold. */
+const imageDots = 12_000;
 const marginDots = 32;
 /** One pixel for each dot. Only a phone takes the picture at its screen's density. */
 const scale = Platform.select({web: 1, default: 1 / PixelRatio.get()});
@@ -41,7 +41,7 @@ export function useImages() {
   const [job, setJob] = useState<Job & {page: number}>();
 
   async function makeImages(drawing: Drawing, name: string) {
-    const pages = split(drawing.lines, imageLines);
+    const pages = pagesOf(drawing, imageDots);
     const files: SharedFile[] = [];
     for (const lines of pages) {
       const page = files.length + 1;

@@ -1,6 +1,7 @@
+import type {Section} from '../drawing';
 import type {Sheet, SheetBlock} from '../sheet';
 import {blank, columns, gapCells, labelled, rule, type Cell} from './markup';
-import {tableLines} from './table';
+import {tableSection} from './table';
 import {measure} from './text';
 
 function headLines(sheet: Sheet, cells: number): string[] {
@@ -41,30 +42,35 @@ function signLines(labels: readonly string[], lineCells: number) {
   ]);
 }
 
-function blockLines(block: SheetBlock, cells: number): string[] {
+const together = (lines: string[]): Section<string> => ({
+  head: [],
+  rows: lines.length > 0 ? [lines] : [],
+});
+
+function sectionOf(block: SheetBlock, cells: number): Section<string> {
   switch (block.kind) {
     case 'total':
-      return totalLines(block.label, block.value, cells);
+      return together(totalLines(block.label, block.value, cells));
     case 'text':
-      return block.text ? columns({text: block.text, cells}) : [];
+      return together(block.text ? columns({text: block.text, cells}) : []);
     case 'sign':
-      return signLines(block.labels, cells);
+      return together(signLines(block.labels, cells));
   }
-  if (block.rows.length === 0) {
-    return [];
-  }
-  return [
-    ...(block.title ? columns({text: block.title, cells, strong: true}) : []),
-    ...(block.kind === 'table'
-      ? tableLines(block, cells)
-      : block.rows.flatMap(row => labelled(row, cells))),
-  ];
+  const title = block.title
+    ? columns({text: block.title, cells, strong: true})
+    : [];
+  const {head, rows} =
+    block.kind === 'table'
+      ? tableSection(block, cells)
+      : {head: [], rows: block.rows.map(row => labelled(row, cells))};
+  return {head: [...title, ...head], rows};
 }
 
-/** The sheet as a ReceiptLine document, for lines of so many cells. */
-export function layOut(sheet: Sheet, cells: number): string {
-  const blocks = sheet.blocks
-    .map(block => blockLines(block, cells))
-    .flatMap(lines => (lines.length > 0 ? [...rule, ...lines] : []));
-  return [...headLines(sheet, cells), ...blocks].join('\n');
-}
+/** The sheet in ReceiptLine, for lines of so many cells. Each head and row is a document by itself. */
+export const layOut = (sheet: Sheet, cells: number) => ({
+  head: headLines(sheet, cells),
+  sections: sheet.blocks
+    .map(block => sectionOf(block, cells))
+    .filter(({rows}) => rows.length > 0)
+    .map(({head, rows}) => ({head: [...rule, ...head], rows})),
+});

@@ -1,4 +1,5 @@
 import {sum} from '@steelyard/ledger';
+import type {Section} from '../drawing';
 import type {SheetColumn, SheetTable, SheetTableRow} from '../sheet';
 import {columns, gapCells, indentBy, labelled, rule, type Cell} from './markup';
 import {measure} from './text';
@@ -84,7 +85,10 @@ function stacked(
 }
 
 /** The most compact of three forms in which no figure is broken. */
-export function tableLines(table: SheetTable, lineCells: number): string[] {
+export function tableSection(
+  table: SheetTable,
+  lineCells: number,
+): Section<string> {
   const head: SheetTableRow = {cells: table.columns.map(({label}) => label)};
   const natural = table.columns.map((column, index) => ({
     ...column,
@@ -94,11 +98,10 @@ export function tableLines(table: SheetTable, lineCells: number): string[] {
       2,
     ),
   }));
-  const headed = (linesOf: (row: SheetTableRow) => string[]) => [
-    ...linesOf(head),
-    ...rule,
-    ...table.rows.flatMap(linesOf),
-  ];
+  const headed = (linesOf: (row: SheetTableRow) => string[]) => ({
+    head: [...linesOf(head), ...rule],
+    rows: table.rows.map(linesOf),
+  });
 
   const narrowest = natural.map(column =>
     isText(column)
@@ -125,5 +128,8 @@ export function tableLines(table: SheetTable, lineCells: number): string[] {
         ? labelled({label, value, strong: row.strong, indent: true}, lineCells)
         : [];
     });
-  return table.rows.flatMap(stacked(words, eachLabelled, lineCells));
+  return {
+    head: [],
+    rows: table.rows.map(stacked(words, eachLabelled, lineCells)),
+  };
 }
