@@ -133,7 +133,7 @@ test('after the close a cashier enters for the next day, and an Owner reopens th
   expect(await closedThrough(stall)).toBeNull();
 });
 
-test('an Owner settles yesterday for a cashier, once, though the reply is lost', async ({
+test('an Owner settles yesterday for a cashier, once, though the reply is lost, and sees a late record correct it', async ({
   owner,
   stall,
   server,
@@ -162,4 +162,10 @@ test('an Owner settles yesterday for a cashier, once, though the reply is lost',
   await expect(owner.screen).toContainText(user.displayName);
   await expect(settlement.printed).toBeAttached();
   expect(await till.held()).toBe(10_300);
+
+  await till.takeIn(300, {occurredAt});
+  await expect(settlement.account('Cash')).toContainText(
+    /Short by 2\.00.*3\.00 more had come in.*Short by 5\.00/,
+  );
+  await owner.expectAccessible();
 });

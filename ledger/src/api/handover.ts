@@ -63,6 +63,8 @@ export const handover = settlementPreview.extend({
     handoverLine.extend({
       countedCents: z.int().nullable(),
       differenceCents: z.int(),
+      /** What late records have since added to the difference. It was not signed. */
+      correctedCents: z.int(),
     }),
   ),
   differenceCents: z.int(),

@@ -32,6 +32,11 @@ const selectAccounts = statement<{
   SELECT id AS "accountId", name, kind, active, balance_cents AS "balanceCents"
   FROM fund_accounts WHERE stall_id = $1 ORDER BY created_seq`);
 
+const selectCorrections = statement<{accountId: string; cents: number}>(`
+  SELECT subject_id AS "accountId", sum(cents) AS cents FROM postings
+  WHERE stall_id = $1 AND day = $2 AND at = $3 AND record_id = $4 AND cause_id IS NOT NULL AND book = 'fund'
+  GROUP BY 1`);
+
 async function describe(db: Db, shift: Shift, viewer: Viewer) {
   const {stallId, day, cashierId, countedAt} = shift;
   const cashier = (await people(db, stallId)).find(({id}) => id === cashierId);
@@ -125,11 +130,22 @@ export const handoverRoutes = [
       );
       const {closesDay, closedAt, voidReason, differenceCents} = settlement;
       const shift = {...settlement, throughSeq: settlement.seq - 1};
+      const {day, countedAt} = settlement;
+      const corrections = await selectCorrections(
+        tx,
+        stallId,
+        day,
+        countedAt,
+        id,
+      );
       const signed = settlement.lines.map(line => {
         const {name, kind} = accounts.find(
           ({accountId}) => accountId === line.accountId,
         )!;
-        return {...line, name, kind};
+        const correctedCents =
+          corrections.find(({accountId}) => accountId === line.accountId)
+            ?.cents ?? 0;
+        return {...line, name, kind, correctedCents};
       });
       return {
         ...(await describe(tx, shift, caller)),

@@ -89,7 +89,7 @@ stallCase(
 );
 
 stallCase(
-  'a handover sheet prints again as it was signed, whatever came in later',
+  'a handover sheet prints again as it was signed, and says what came in later',
   async s => {
     const receipt = s.cashier.onDebt(100000, at('08:00'));
     const ticket = s.sell(1, 6000);
@@ -106,7 +106,12 @@ stallCase(
       cashierName: before.cashierName,
       differenceCents: -1000,
       lines: [
-        {...before.lines[0], countedCents: 99000, differenceCents: -1000},
+        {
+          ...before.lines[0],
+          countedCents: 99000,
+          differenceCents: -1000,
+          correctedCents: 0,
+        },
       ],
       voids: [
         {
@@ -120,7 +125,10 @@ stallCase(
     s.pay('daily', 1000, at('09:00'));
     s.void(receipt, at('08:00'));
     s.opening(500);
-    expect(await sheet()).toEqual(signed);
+    expect(await sheet()).toEqual({
+      ...signed,
+      lines: [{...signed.lines[0], correctedCents: 1000 + 100000 - 500}],
+    });
     expect(await refusal(s, `/settlements/${ticket}/handover`)).toBe(
       'not_found',
     );

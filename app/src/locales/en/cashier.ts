@@ -127,6 +127,10 @@ export const cashier = {
     printAgain: 'Print again',
     reopens: 'This reopens {{day}} and undoes the count.',
     undoes: 'This undoes the count. It opens no closed day.',
+    corrected: {
+      out: 'Records entered after signing show that {{amount}} more had gone out before the count. With them, it stands at:',
+      in: 'Records entered after signing show that {{amount}} more had come in before the count. With them, it stands at:',
+    },
     reopenHint: 'To reopen the day, void this settlement.',
   },
 };

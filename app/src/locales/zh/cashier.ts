@@ -118,6 +118,10 @@ export const cashier: Chinese['cashier'] = {
     printAgain: '补打',
     reopens: '将撤销{{day}}的日结和这次清点。',
     undoes: '将撤销这次清点，已日结的日期不变。',
+    corrected: {
+      out: '交账后补录的记录显示，清点前还支出了 {{amount}}。算上之后：',
+      in: '交账后补录的记录显示，清点前还收入了 {{amount}}。算上之后：',
+    },
     reopenHint: '要撤销日结，请作废这次交账。',
   },
 };

@@ -1,4 +1,4 @@
-import type {Handover} from '@steelyard/ledger';
+import {formatCents, type Handover} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {
   Amount,
@@ -34,6 +34,22 @@ function useKeepsClosed(id: string): boolean {
   return closes.length === 1 && closes[0]?.id === id;
 }
 
+function Corrected({
+  differenceCents,
+  correctedCents,
+}: Handover['lines'][number]) {
+  const {t} = useTranslation();
+  const way = correctedCents > 0 ? 'out' : 'in';
+  return (
+    <Notice
+      message={t(`cashier.settlement.corrected.${way}`, {
+        amount: formatCents(Math.abs(correctedCents)),
+      })}>
+      <Difference large cents={differenceCents + correctedCents} />
+    </Notice>
+  );
+}
+
 function Signed({handover}: {handover: Handover}) {
   const {t} = useTranslation();
   return (
@@ -53,6 +69,9 @@ function Signed({handover}: {handover: Handover}) {
           />
           {line.differenceCents !== 0 && (
             <Difference large cents={line.differenceCents} />
+          )}
+          {line.correctedCents !== 0 && handover.voidReason === null && (
+            <Corrected {...line} />
           )}
         </AccountCard>
       ))}
