@@ -110,3 +110,93 @@ test('after the close, a stock keeper enters a purchase for the next day', async
   await keeper.press('Void');
   await expect(keeper.text('Today is closed')).toBeVisible();
 });
+
+test('a half-typed stocktake outlasts the app, and is compared with the books as they stood then', async ({
+  stall,
+  owner,
+  page,
+}) => {
+  const cabbage = await stockCabbage(stall);
+  await stall.create('/products', {
+    name: 'Leek',
+    unit: 'box',
+    defaultPriceCents: 900,
+  });
+  const stock = new StockPage(owner);
+  await stock.open('Stocktake');
+  await stock.field('Cabbage').fill('98');
+  await owner.press('Rotten');
+  await expect(owner.text('-2 jin')).toBeVisible();
+  page.on('dialog', leaving => leaving.accept());
+  await page.goto('/');
+  await cabbage.sell();
+
+  await stock.expectOnHand('Cabbage', '70 jin');
+  await stock.lot('Leek').click();
+  await owner.press('Count it');
+  await expect(owner.text('A stocktake was left unsaved')).toBeVisible();
+  await owner.expectAccessible();
+  await owner.press('Go on with it');
+  await expect(stock.field('Cabbage')).toHaveValue('98');
+  await stock.field('Leek').fill('3');
+  await owner.press('Save');
+  await expect
+    .poll(() => stall.read('/stocktakes'))
+    .toMatchObject({
+      items: [
+        {note: 'Rotten', lines: [{differenceQty: '-2'}, {countedQty: '3'}]},
+      ],
+    });
+  await stock.expectOnHand('Cabbage', '68 jin');
+  await owner.press('Stocktake');
+  await expect(stock.field('Cabbage')).toHaveValue('');
+  await expect(owner.text('left unsaved')).toBeHidden();
+});
+
+test('a half-typed purchase outlasts the app, and one that was discarded does not', async ({
+  stall,
+  owner,
+  page,
+}) => {
+  await stockCabbage(stall);
+  const purchasing = new PurchasingPage(owner);
+  const restart = async () => {
+    await page.goto('/');
+    await purchasing.newPurchase();
+    await expect(purchasing.field(1, 'Quantity')).toHaveValue('');
+  };
+  page.on('dialog', leaving => leaving.accept());
+  const weighing = {packages: '2', gross: '22', tare: '1'};
+
+  await purchasing.newPurchase();
+  await purchasing.write({
+    supplier: 'Supplier A',
+    lines: [
+      {product: 'Cabbage', weighing, cost: '1.5'},
+      {product: 'Cabbage', qty: '7'},
+    ],
+  });
+  await restart();
+  await owner.press('Go on with it');
+  await expect(purchasing.field(1, 'Gross')).toHaveValue('22');
+  await purchasing.field(2, 'Unit cost').fill('2');
+  await restart();
+  await owner.press('Go on with it');
+  await purchasing.save();
+  await expect
+    .poll(() => stall.read('/purchases'))
+    .toMatchObject({items: [{totalCents: 4400}, {totalCents: 12_000}]});
+
+  await purchasing.newPurchase();
+  await purchasing.field(1, 'Quantity').fill('5');
+  await owner.back();
+  await owner.press('Discard');
+  await restart();
+  await expect(owner.text('left unsaved')).toBeHidden();
+
+  await purchasing.field(1, 'Quantity').fill('6');
+  await restart();
+  await owner.press('Discard');
+  await owner.dialog.getByRole('button', {name: 'Discard'}).click();
+  await expect(owner.text('left unsaved')).toBeHidden();
+});

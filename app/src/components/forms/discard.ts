@@ -27,11 +27,15 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 export function useDiscardGuard(
   unsaved: boolean,
   saving?: RefObject<boolean>,
+  onDiscard?: () => void,
 ): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   usePreventRemove(unsaved, async ({data}) => {
-    if (saving?.current || (await confirmDiscard())) {
+    if (saving?.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -59,10 +59,11 @@ export function FormScreen<Values extends FieldValues, Checked>({
   danger,
   askToDiscard = true,
   footer,
+  onDiscard,
   ...screen
-}: FormProps<Values, Checked> & ScreenProps) {
+}: FormProps<Values, Checked> & ScreenProps & {onDiscard?: () => void}) {
   const {submit, busy, saving, changed, failure} = useSubmit(form, onSave);
-  useDiscardGuard(askToDiscard && changed, saving);
+  useDiscardGuard(askToDiscard && changed, saving, onDiscard);
   return (
     <SubmitContext value={submit}>
       <Screen

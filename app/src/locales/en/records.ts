@@ -10,6 +10,11 @@ export const records = {
   wentBack: 'It goes back now',
   slip: 'It was entered by mistake',
   notInBooks: 'This is not in the books. Pending sync says why.',
+  unfinished: {
+    purchase: 'A purchase was left unsaved ({{when}}).',
+    stocktake: 'A stocktake was left unsaved ({{when}}).',
+    resume: 'Go on with it',
+  },
 
   writeOff: {
     owedToUs: 'Left owing to us',

@@ -12,6 +12,11 @@ export const records: Chinese['records'] = {
   wentBack: '现在退货退款',
   slip: '记错了，实际没发生',
   notInBooks: '这笔记录没有入账，原因见“待同步”。',
+  unfinished: {
+    purchase: '有一张进货单还没保存（{{when}}）。',
+    stocktake: '有一次盘点还没保存（{{when}}）。',
+    resume: '接着填',
+  },
 
   writeOff: {
     owedToUs: '对方还欠',

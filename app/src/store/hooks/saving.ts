@@ -41,17 +41,12 @@ export function useRefused<Kind extends QueuedKind>(
   );
 }
 
-/** Unfinished forms of this user in this stall, oldest first. They survive a restart. */
-export function useDrafts<Value>(form: string) {
+/** Stores and removes a form's drafts, without being redrawn for each. */
+export function useDraftKeeping<Value>(form: string) {
   const engine = useEngine();
-  const all = useStored(state => selectStallState(state).drafts);
   const stallId = useStored(state => state.session.stallId);
-  const drafts = useMemo(
-    () => all.filter(draft => draft.form === form) as Draft<Value>[],
-    [all, form],
-  );
   // A form may keep itself as it closes, when another stall is open already.
-  const actions = useMemo(() => {
+  return useMemo(() => {
     const {local} = engine.stalls.get(stallId ?? '');
     return {
       keep: (id: string, value: Value) =>
@@ -59,7 +54,16 @@ export function useDrafts<Value>(form: string) {
       drop: local.dropDraft,
     };
   }, [engine, stallId, form]);
-  return {drafts, ...actions};
+}
+
+/** Unfinished forms of this user in this stall, oldest first. They survive a restart. */
+export function useDrafts<Value>(form: string) {
+  const all = useStored(state => selectStallState(state).drafts);
+  const drafts = useMemo(
+    () => all.filter(draft => draft.form === form) as Draft<Value>[],
+    [all, form],
+  );
+  return {drafts, ...useDraftKeeping<Value>(form)};
 }
 
 /** Whether today is closed, and whether new records are then entered for the next day. */

@@ -17,6 +17,7 @@ import {
   useRefused,
   useTruckload,
 } from '../../../../store/hooks';
+import {useFormDraft} from '../../records/useFormDraft';
 import {useSaveAndShow} from '../../records/useSaveAndShow';
 import {ClosedDayNotice} from '../../sync';
 import {useProductsByName} from '../stock/useLotRows';
@@ -24,6 +25,7 @@ import {LineCard} from './LineCard';
 import {
   centsOf,
   emptyLine,
+  isBegun,
   purchaseSchema,
   type PurchaseForm,
 } from './purchaseForm';
@@ -95,13 +97,16 @@ export default function PurchaseFormScreen({
     joinsId: joins ? id : null,
     truckload: {id: joins ? spareId : id, label},
   });
+  const draft = useFormDraft('purchase', form, isBegun);
   return (
     <FormScreen
       title={t(correctId ? 'purchasing.correct' : 'purchasing.new')}
       form={form}
       footer={<Total form={form} />}
+      onDiscard={draft.onDiscard}
       onSave={request => saveAndShow('purchase', request)}>
       <ErrorNotice error={refused?.error} />
+      {!correctId && draft.offer}
       <ClosedDayNotice />
       <SourceCard form={form} />
       <Lines form={form} />

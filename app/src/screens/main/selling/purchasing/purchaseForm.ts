@@ -58,11 +58,14 @@ export function centsOf(line: LineValues): number {
   return lineCents(toMilli(qty), costCents);
 }
 
+const isLineBegun = (line: LineValues) => Object.values(line).some(Boolean);
+
+export const isBegun = ({lines}: PurchaseValues): boolean =>
+  lines.some(isLineBegun);
+
 /** Lines added at the end and left blank are none. The rest keep their places, by which faults are marked. */
 function withoutSpare(lines: LineValues[]): LineValues[] {
-  const lastBegun = lines
-    .map(line => Object.values(line).some(Boolean))
-    .lastIndexOf(true);
+  const lastBegun = lines.map(isLineBegun).lastIndexOf(true);
   return lines.slice(0, Math.max(lastBegun, 0) + 1);
 }
 

@@ -43,6 +43,7 @@ interface Props<Values extends WithQuantities, Checked> extends Pick<
   empty: ReactNode;
   renderLot: (lot: LotRow) => ReactElement;
   onSave: (values: Checked, filled: FilledLot[]) => Promise<void>;
+  onDiscard?: () => void;
 }
 
 /** A form with a quantity beside each of many lots. Those left blank stay out of the record. */

@@ -25,6 +25,7 @@ import {
 import type {RouteProps} from '../../../../navigation';
 import {useRefused} from '../../../../store/hooks';
 import {quantityText} from '../../../../utils';
+import {useFormDraft} from '../../records/useFormDraft';
 import {useSaveAndShow} from '../../records/useSaveAndShow';
 import {ClosedDayNotice} from '../../sync';
 import {LotEntry} from './LotEntry';
@@ -34,6 +35,9 @@ import {useLotRows} from './useLotRows';
 
 const schema = stocktakeRequest.omit({lines: true}).extend({quantities});
 type Props = {form: EntryForm<z.input<typeof schema>, z.output<typeof schema>>};
+
+const isBegun = (values: z.input<typeof schema>) =>
+  Object.values(values.quantities).some(Boolean);
 
 const usualNotes = ['rotten', 'damaged', 'dried'] as const;
 
@@ -113,6 +117,7 @@ export default function StocktakeFormScreen({
       refused?.request.lines.map(line => [lotKey(line), line.countedQty]) ?? [],
     ),
   });
+  const {offer, resumed, onDiscard} = useFormDraft('stocktake', form, isBegun);
 
   // Sold-out lots go last, by how they stood at the start, so that a sale moves no row during the count.
   const all = useLotRows();
@@ -122,13 +127,14 @@ export default function StocktakeFormScreen({
   const lots = useMemo(
     () =>
       all
-        .filter(isOfLot({productId, truckloadId}))
+        // A draft may have counted other lots than those that the form was opened for.
+        .filter(isOfLot(resumed ? {} : {productId, truckloadId}))
         .filter(
           ({id, archived}) =>
             !archived || stocked.has(id) || form.getValues(`quantities.${id}`),
         )
         .sort((a, b) => Number(stocked.has(b.id)) - Number(stocked.has(a.id))),
-    [all, form, stocked, productId, truckloadId],
+    [all, form, stocked, resumed, productId, truckloadId],
   );
 
   return (
@@ -148,6 +154,7 @@ export default function StocktakeFormScreen({
       header={
         <>
           <ErrorNotice error={refused?.error} />
+          {!correctId && offer}
           <ClosedDayNotice />
           <Heading form={form} />
         </>
@@ -156,6 +163,7 @@ export default function StocktakeFormScreen({
         <Empty icon="food-apple-outline" title={t('stock.products.none')} />
       }
       renderLot={lot => <CountRow form={form} {...lot} />}
+      onDiscard={onDiscard}
       onSave={({note, ...request}, filled) =>
         saveAndShow('stocktake', {
           ...request,
