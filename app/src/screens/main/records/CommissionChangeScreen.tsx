@@ -1,12 +1,10 @@
-import {toDecimal} from '@steelyard/ledger';
 import {useTranslation} from 'react-i18next';
 import {Card, Fact, Text} from '../../../components';
 import type {RouteProps} from '../../../navigation';
 import {useRecord} from '../../../store/hooks';
 import {RecordScreen} from './RecordScreen';
 import {SubjectFacts} from './SubjectFacts';
-
-const percent = (bps: number) => `${Number(toDecimal(bps, 2))}%`;
+import {percentText} from './words';
 
 export default function CommissionChangeScreen({
   route,
@@ -21,12 +19,12 @@ export default function CommissionChangeScreen({
           <SubjectFacts truckloadId={truckloadId} />
           <Fact
             label={t('records.commission.before')}
-            value={percent(previousBps)}
+            value={percentText(previousBps)}
           />
           <Fact
             strong
             label={t('records.commission.rate')}
-            value={percent(commissionBps)}
+            value={percentText(commissionBps)}
           />
           <Text size="small" tone="muted">
             {t('records.commission.noVoid')}

@@ -1,8 +1,16 @@
 import {mayVoid, type LocalRecord, type RecordKind} from '@steelyard/ledger';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Fact, Loaded, Notice, Row} from '../../../components';
-import {Screen, type ScreenProps} from '../../../components/Screen';
+import {
+  Button,
+  Card,
+  Fact,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  type ScreenProps,
+} from '../../../components';
 import {useCanOpen, useNav} from '../../../navigation';
 import {
   useLookup,

@@ -1,7 +1,6 @@
 import {
   dayOf,
   formatCents,
-  toQty,
   type Command,
   type LocalRecord,
   type StallRows,
@@ -9,7 +8,8 @@ import {
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {useRecord, useStall} from '../../../store/hooks';
-import {quantityText, useDates} from '../../../utils';
+import {useDates} from '../../../utils';
+import {goodsText, percentText} from '../records/words';
 
 /** Enough to know a record by, and to judge it. */
 export interface Summary {
@@ -52,21 +52,8 @@ function titleOf(record: LocalRecord, rows: StallRows, t: TFunction): string {
 }
 
 function detailsOf(record: LocalRecord, rows: StallRows, t: TFunction): Part[] {
-  const goods = (
-    productId: string,
-    qty: string,
-    priceCents?: number | null,
-  ) => {
-    const {name = t('terms.product'), unit} =
-      rows.products.get(productId) ?? {};
-    const text = t('sync.goods', {
-      name,
-      quantity: quantityText(qty, unit, t),
-    });
-    return typeof priceCents === 'number'
-      ? `${text} × ${formatCents(priceCents)}`
-      : text;
-  };
+  const goods = (id: string, qty: string, priceCents: number | null = null) =>
+    goodsText(rows.products.get(id), qty, priceCents, t);
   const named = (id: string) => ({
     account: rows.accounts.get(id)?.name ?? t('terms.fundAccount'),
   });
@@ -113,7 +100,7 @@ function detailsOf(record: LocalRecord, rows: StallRows, t: TFunction): Part[] {
     case 'writeOff':
       return [truckload, record.reason];
     case 'commissionChange':
-      return [joined(truckload, `${toQty(record.commissionBps * 10)}%`)];
+      return [joined(truckload, percentText(record.commissionBps))];
     default:
       return [];
   }

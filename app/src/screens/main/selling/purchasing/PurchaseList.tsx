@@ -1,4 +1,4 @@
-import {formatCents, type LocalRecord} from '@steelyard/ledger';
+import type {LocalRecord} from '@steelyard/ledger';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -17,7 +17,8 @@ import {
   useRecords,
   type RecordFilter,
 } from '../../../../store/hooks';
-import {quantityText, useDates} from '../../../../utils';
+import {useDates} from '../../../../utils';
+import {goodsText} from '../../records/words';
 import {SyncMark} from '../../sync';
 
 interface RowProps {
@@ -32,19 +33,16 @@ export const PurchaseRow = memo(({purchase, productId, selected}: RowProps) => {
   const openRecord = useOpenRecord();
   const products = useLookup('products');
   const struck = Boolean(purchase.voided);
-  const goods = purchase.lines.flatMap(({qty, unitCostCents, ...line}) => {
-    const product = products.get(line.productId);
-    if (!product || (productId && productId !== product.id)) {
-      return [];
-    }
-    const text = t('sync.goods', {
-      name: product.name,
-      quantity: quantityText(qty, product.unit, t),
-    });
-    return productId && unitCostCents !== null
-      ? `${text} × ${formatCents(unitCostCents)}`
-      : text;
-  });
+  const goods = purchase.lines
+    .filter(line => !productId || line.productId === productId)
+    .map(line =>
+      goodsText(
+        products.get(line.productId),
+        line.qty,
+        productId ? line.unitCostCents : null,
+        t,
+      ),
+    );
   return (
     <SyncMark sync={purchase.sync}>
       <ListRow

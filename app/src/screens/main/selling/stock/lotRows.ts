@@ -51,15 +51,13 @@ export function lotRowsOf(
     return [own, ...held.filter(lot => lot.truckloadId)].map(
       ({truckloadId, qty}) => ({
         id: lotKey({productId, truckloadId}),
-        ...{
-          productId,
-          truckloadId,
-          name,
-          unit,
-          archived,
-          qty,
-          totalQty,
-        },
+        productId,
+        truckloadId,
+        name,
+        unit,
+        archived,
+        qty,
+        totalQty,
       }),
     );
   });
