@@ -1,4 +1,6 @@
 import {statement, type Db} from '../db/sql';
+import {keyOf, startOf, type Keyed} from './order';
+import {boundsOf, type Range} from './range';
 
 const selectSeq = statement<{seq: number}>(
   'SELECT seq FROM stalls WHERE id = $1',
@@ -25,4 +27,19 @@ export async function* inChunks<Row>(
     rows = await next(rows.at(-1));
     yield rows;
   } while (rows.length === chunkRows);
+}
+
+/**
+ * A range's postings or moves, oldest first, as they stood at `cut`. `next` takes
+ * the five parts of the key to read on from, the last day and the cut.
+ */
+export function linesIn<Row extends Keyed>(
+  range: Range,
+  cut: number,
+  next: (...values: unknown[]) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
+  const [from, to] = boundsOf(range);
+  return inChunks<Row>(last =>
+    next(...(last ? keyOf(last) : startOf(from)), to, cut),
+  );
 }

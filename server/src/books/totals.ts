@@ -3,7 +3,7 @@ const monthly = {
   day_totals: ['month_totals', 'book, part, cents'],
   product_days: [
     'product_months',
-    'product_id, qty_milli, net_cents, own_milli',
+    'product_id, qty_milli, net_cents, own_milli, own_cents',
   ],
 } as const;
 

@@ -1,14 +1,12 @@
 import {beginning, type StatementLine} from '@steelyard/ledger';
-import {chunkRows, inChunks} from '../books/cut';
+import {chunkRows, linesIn} from '../books/cut';
 import {
-  keyOf,
   newestFirst,
   oldestFirst,
-  startOf,
   type Keyed,
   type LineKey,
 } from '../books/order';
-import {boundsOf, type Range} from '../books/range';
+import type {Range} from '../books/range';
 import {isVoided, joinRecords} from '../books/records';
 import {statement, type Db} from '../db/sql';
 import {towardBalance, type Subject} from './subject';
@@ -88,25 +86,12 @@ const nextOfBook = selectLines(
   `${chunkRows}`,
 );
 
-/** A whole range, oldest first, as it stood at `cut`. */
-function wholeRange(
-  next: (...values: unknown[]) => Promise<PostingRow[]>,
-  range: Range,
-  cut: number,
-) {
-  const [from, to] = boundsOf(range);
-  return inChunks<PostingRow>(last =>
-    next(...(last ? keyOf(last) : startOf(from)), to, cut),
-  );
-}
-
 export const allPostings = (
   db: Db,
   subject: Subject,
   range: Range,
   cut: number,
-) =>
-  wholeRange((...values) => nextOfSubject(db, subject, ...values), range, cut);
+) => linesIn(range, cut, (...values) => nextOfSubject(db, subject, ...values));
 
 export const allFundPostings = (
   db: Db,
@@ -114,10 +99,8 @@ export const allFundPostings = (
   range: Range,
   cut: number,
 ) =>
-  wholeRange(
-    (...values) => nextOfBook(db, stallId, 'fund', ...values),
-    range,
-    cut,
+  linesIn(range, cut, (...values) =>
+    nextOfBook(db, stallId, 'fund', ...values),
   );
 
 export function toLine(

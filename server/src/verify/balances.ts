@@ -104,12 +104,12 @@ export const balanceChecks: Check[] = [
   }),
   comparison({
     keys: 'day, product_id',
-    figures: {'change in own stock': 'qty'},
+    figures: {'change in own stock': 'qty', 'change in value': 'cents'},
     name: `${productName('t.product_id')} || ' on ' || t.day`,
     stored:
-      'SELECT day, product_id, own_milli FROM product_days WHERE stall_id = $1',
+      'SELECT day, product_id, own_milli, own_cents FROM product_days WHERE stall_id = $1',
     books:
-      'SELECT day, product_id, qty_milli FROM stock_moves WHERE stall_id = $1 AND truckload_id IS NULL',
+      'SELECT day, product_id, qty_milli, value_cents FROM stock_moves WHERE stall_id = $1 AND truckload_id IS NULL',
   }),
   // The days that these two sum are checked above.
   comparison({
@@ -126,11 +126,12 @@ export const balanceChecks: Check[] = [
       'quantity sold': 'qty',
       'sales total': 'cents',
       'change in own stock': 'qty',
+      'change in value': 'cents',
     },
     name: `${productName('t.product_id')} || ' in ' || ${monthName}`,
     stored:
-      'SELECT month, product_id, qty_milli, net_cents, own_milli FROM product_months WHERE stall_id = $1',
-    books: `SELECT ${monthOf('day')}, product_id, qty_milli, net_cents, own_milli FROM product_days WHERE stall_id = $1`,
+      'SELECT month, product_id, qty_milli, net_cents, own_milli, own_cents FROM product_months WHERE stall_id = $1',
+    books: `SELECT ${monthOf('day')}, product_id, qty_milli, net_cents, own_milli, own_cents FROM product_days WHERE stall_id = $1`,
   }),
   comparison({
     keys: 'stall_id',

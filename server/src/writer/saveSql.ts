@@ -82,7 +82,7 @@ export const writes = {
       "qtyMilli", "valueCents", "unitPriceCents", reverses IS TRUE, coalesce("netCents", 0), coalesce(packages, 0)
     FROM ${rows(`${placedFields}, productId uuid, reason text, qtyMilli bigint, valueCents bigint,
       unitPriceCents bigint, reverses boolean, netCents bigint, packages integer`)}
-    RETURNING day, product_id, truckload_id, reason, qty_milli, net_cents`,
+    RETURNING day, product_id, truckload_id, reason, qty_milli, value_cents, net_cents`,
 
   allocations: rows => `
     INSERT INTO allocations (stall_id, debt_id, credit_id, seq, n, cents, against)
@@ -108,12 +108,14 @@ const addPostings = (table: string, period: keyof typeof periodOf) => `
   ON CONFLICT (stall_id, subject_id, ${period}, book, part) DO UPDATE SET cents = t.cents + excluded.cents`;
 
 const addMoves = (table: string, period: keyof typeof periodOf) => `
-  INSERT INTO ${table} AS t (stall_id, ${period}, product_id, net_cents, qty_milli, own_milli)
+  INSERT INTO ${table} AS t (stall_id, ${period}, product_id, net_cents, qty_milli, own_milli, own_cents)
   SELECT $1, ${periodOf[period]}, product_id, sum(net_cents), -coalesce(sum(qty_milli) FILTER (WHERE reason = 'sale'), 0),
-    coalesce(sum(qty_milli) FILTER (WHERE truckload_id IS NULL), 0)
+    coalesce(sum(qty_milli) FILTER (WHERE truckload_id IS NULL), 0),
+    coalesce(sum(value_cents) FILTER (WHERE truckload_id IS NULL), 0)
   FROM saved_moves GROUP BY 2, 3
   ON CONFLICT (stall_id, ${period}, product_id) DO UPDATE SET net_cents = t.net_cents + excluded.net_cents,
-    qty_milli = t.qty_milli + excluded.qty_milli, own_milli = t.own_milli + excluded.own_milli`;
+    qty_milli = t.qty_milli + excluded.qty_milli, own_milli = t.own_milli + excluded.own_milli,
+    own_cents = t.own_cents + excluded.own_cents`;
 
 /** What is summed from a set's rows as they are written. */
 export const totals: Partial<Record<SetName, string[]>> = {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {journal} from '../../src/files/export/journal';
 import {jan, readCases} from '../reads/support';
 import {tradeTwoDays} from '../reads/twoDays';
@@ -81,6 +82,56 @@ stallCase(
     expect(under(books.库存, '单位', '期末数量', '期末成本')).toEqual([
       ['斤', 69, 82.8],
       ['斤', 50, 0],
+    ]);
+  },
+);
+
+stallCase(
+  'an export of a day long past has the lots and balances of that day',
+  async s => {
+    const on = day => ({occurredAt: `2026-${day}T05:00:00+08:00`});
+    const truckload = (label, day) => {
+      const id = randomUUID();
+      s.consign(10, {truckload: {id, label}, ...on(day)});
+      return (qty, soldOn) =>
+        s.ticket(
+          [s.line(qty, {truckloadId: id, unitPriceCents: 100})],
+          on(soldOn),
+        );
+    };
+    s.opening(500, {productId: s.cabbage, qty: '5'});
+    s.buy(95, 100, on('08-20'));
+    s.sell(10, 200, on('09-15'));
+    s.sell(20, 200, on('09-16'));
+    s.buy(30, 500, on('11-02'));
+    s.sell(40, 200);
+    truckload('Gone before', '09-01')(10, '09-14');
+    truckload('Gone that day', '09-01')(10, '09-15');
+    truckload('Gone since', '09-01')(10, '10-05');
+    truckload('Never emptied', '09-01')(4, '09-02');
+    truckload('Sold before it was entered', '09-20')(3, '09-15');
+    truckload('Came later', '09-16');
+
+    const books = await download(s, '/books?from=2026-09-15&to=2026-09-15');
+    const lots = books.Stock.slice(1).map(([, ...cells]) => cells);
+    expect(lots.sort()).toEqual([
+      ['Gone since', 'jin', 10, 0, 0, 0, 0, 10, 0],
+      ['Gone that day', 'jin', 10, 0, 10, 0, 0, 0, 0],
+      ['Never emptied', 'jin', 6, 0, 0, 0, 0, 6, 0],
+      ['Own goods', 'jin', 100, 0, 10, 0, 0, 90, 90],
+      ['Sold before it was entered', 'jin', 0, 0, 3, 0, 0, -3, 0],
+    ]);
+    expect(under(books.Tickets, 'Truckload').flat()).toEqual([
+      null,
+      'Gone that day',
+      'Sold before it was entered',
+    ]);
+    expect(
+      under(books.Contacts, 'Name', 'Opening balance', 'Closing balance'),
+    ).toEqual([
+      ['C', 14, 27],
+      ['B', 14, 47],
+      ['A', 95, 95],
     ]);
   },
 );

@@ -23,6 +23,8 @@ const tamperings = {
     'the last ticket number of 2027-01-07',
   'UPDATE product_days SET qty_milli = 0':
     'the quantity sold of "Cabbage" on 2027-01-06',
+  'UPDATE product_days SET own_cents = 0':
+    'the change in value of "Cabbage" on 2027-01-06',
   "DELETE FROM month_totals WHERE book = 'fund'":
     'the month total of fund "Cash" (receipt) in 2027-01',
   'UPDATE product_months SET net_cents = 0':

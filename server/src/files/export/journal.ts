@@ -1,5 +1,4 @@
 import {
-  beginning,
   books,
   slipCode,
   toDecimal,
@@ -8,8 +7,8 @@ import {
   recordApi,
 } from '@steelyard/ledger';
 import type {Pool} from 'pg';
-import {chunkRows, cutOf, inChunks} from '../../books/cut';
-import {keyOf, oldestFirst, startOf, type Keyed} from '../../books/order';
+import {chunkRows, cutOf, linesIn} from '../../books/cut';
+import {oldestFirst, type Keyed} from '../../books/order';
 import {joinRecords} from '../../books/records';
 import {statement} from '../../db/sql';
 
@@ -51,7 +50,7 @@ interface RecordRow {
 const selectPostings = statement<PostingRow>(`
   SELECT ${oldestFirst}, record_id AS "recordId", cause_id AS "causeId", subject_id AS "subjectId", book, cents
   FROM postings l
-  WHERE stall_id = $1 AND seq <= $2 AND (${oldestFirst}) > ($3, $4, $5, $6, $7)
+  WHERE stall_id = $1 AND (${oldestFirst}) > ($2, $3, $4, $5, $6) AND day <= $7 AND seq <= $8
   ORDER BY ${oldestFirst}
   LIMIT ${chunkRows}`);
 
@@ -113,13 +112,8 @@ export async function* journal(
   const names = await subjectNames(db, stallId);
   yield 'commodity 1000.00\n';
   let open = '';
-  for await (const postings of inChunks<PostingRow>(last =>
-    selectPostings(
-      db,
-      stallId,
-      cut,
-      ...(last ? keyOf(last) : startOf(beginning.day)),
-    ),
+  for await (const postings of linesIn({}, cut, (...values) =>
+    selectPostings(db, stallId, ...values),
   )) {
     const ids = new Set(postings.map(posting => posting.recordId));
     const records = new Map(

@@ -1,25 +1,19 @@
 import {lotKey, toQty, type LotRef, type Move} from '@steelyard/ledger';
 import type {Pool} from 'pg';
-import {chunkRows, inChunks} from '../../books/cut';
-import {keyOf, oldestFirst, startOf, type Keyed} from '../../books/order';
-import {boundsOf} from '../../books/range';
+import {chunkRows, linesIn} from '../../books/cut';
+import {oldestFirst, type Keyed} from '../../books/order';
 import {statement} from '../../db/sql';
+import type {HeldLot} from '../../stock/held';
 import {sheetOf, type Column, type Sheet} from '../workbook';
 import type {ExportContext} from './context';
 import type {Names} from './recordSheets';
 
-type Held = LotRef & {qtyMilli: number; valueCents: number};
+type MoveRow = LotRef & Keyed & Pick<Move, 'reason' | 'qtyMilli'>;
 
-const held =
-  'product_id AS "productId", truckload_id AS "truckloadId", qty_milli AS "qtyMilli", value_cents AS "valueCents"';
-
-export const selectHeld = statement<Held>(
-  `SELECT ${held} FROM lots WHERE stall_id = $1 ORDER BY product_id, source_id`,
-);
-
-const selectMoves = statement<Held & Keyed & Pick<Move, 'reason'>>(`
-  SELECT ${oldestFirst}, ${held}, reason FROM stock_moves l
-  WHERE stall_id = $1 AND seq <= $2 AND (${oldestFirst}) > ($3, $4, $5, $6, $7)
+const selectMoves = statement<MoveRow>(`
+  SELECT ${oldestFirst}, product_id AS "productId", truckload_id AS "truckloadId", qty_milli AS "qtyMilli", reason
+  FROM stock_moves l
+  WHERE stall_id = $1 AND (${oldestFirst}) > ($2, $3, $4, $5, $6) AND day <= $7 AND seq <= $8
   ORDER BY ${oldestFirst}
   LIMIT ${chunkRows}`);
 
@@ -40,16 +34,15 @@ const figureOf: Partial<Record<Move['reason'], (typeof figures)[number]>> = {
   transfer_out: 'transferred',
 };
 
-/** Works back from what is on hand, through the moves since the range began. */
+/** Works back from what each lot held at the end of the range, through the range's moves. */
 async function* tallies(
   db: Pool,
   {stall, range, cut}: ExportContext,
   names: Names,
-  onHand: Held[],
+  held: HeldLot[],
 ) {
-  const [from, to] = boundsOf(range);
   const lots = new Map(
-    onHand.map(lot => [
+    held.map(lot => [
       lotKey(lot),
       {
         ...lot,
@@ -63,19 +56,16 @@ async function* tallies(
       },
     ]),
   );
-  for await (const moves of inChunks<Held & Keyed & Pick<Move, 'reason'>>(
-    last =>
-      selectMoves(db, stall.id, cut, ...(last ? keyOf(last) : startOf(from))),
+  for await (const moves of linesIn(range, cut, (...values) =>
+    selectMoves(db, stall.id, ...values),
   )) {
     for (const move of moves) {
+      const {reason, qtyMilli} = move;
       const lot = lots.get(lotKey(move))!;
-      const figure = figureOf[move.reason];
-      lot.openingQty -= figure ? move.qtyMilli : 0;
-      if (move.day > to) {
-        lot.closingQty -= move.qtyMilli;
-        lot.valueCents -= move.valueCents;
-      } else if (figure) {
-        lot[figure] += figure === 'received' ? move.qtyMilli : -move.qtyMilli;
+      const figure = figureOf[reason];
+      if (figure) {
+        lot.openingQty -= qtyMilli;
+        lot[figure] += figure === 'received' ? qtyMilli : -qtyMilli;
       }
     }
   }
@@ -88,16 +78,12 @@ export function stockSheet(
   db: Pool,
   context: ExportContext,
   names: Names,
-  onHand: Held[],
+  held: HeldLot[],
 ): Sheet {
   const {say} = context;
-  return sheetOf(say('stock'), tallies(db, context, names, onHand), [
+  return sheetOf(say('stock'), tallies(db, context, names, held), [
     [say('product'), 'text', lot => lot.name],
-    [
-      say('truckload'),
-      'text',
-      lot => names.get(lot.truckloadId)?.name ?? say('own'),
-    ],
+    [say('truckload'), 'text', lot => lot.truckloadLabel ?? say('own')],
     [say('unit'), 'word', lot => say(lot.unit!)],
     ...figures.map((figure): Column<Record<typeof figure, number>> => [
       say(figure),
