@@ -55,6 +55,7 @@ export async function startServer({
     const stop = async () => {
       stopper.abort();
       await Promise.all([listener.close(), stopBackups()]);
+      await services.underway.finished();
       await database.close();
     };
     return {url: listener.url, services, stop: () => (stopped ??= stop())};

@@ -1,5 +1,6 @@
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
+import {Underway} from './http/underway';
 import type {MailSender} from './mail/sender';
 import {Writer} from './writer/writer';
 
@@ -17,9 +18,11 @@ export interface Resources {
 /** What every route is handed. */
 export interface Services extends Resources {
   writer: Writer;
+  underway: Underway;
 }
 
 export const createServices = (resources: Resources): Services => ({
   ...resources,
   writer: new Writer(resources),
+  underway: new Underway(),
 });

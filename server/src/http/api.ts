@@ -73,7 +73,7 @@ export function apiRouter(services: Services): Router {
     const {method, path} = each.endpoint;
     router[method.toLowerCase() as Lowercase<typeof method>](
       path,
-      serve(services, each),
+      services.underway.track(serve(services, each)),
     );
   }
   router.use(() => {
