@@ -21,3 +21,8 @@ WHERE (t.stall_id, t.month, t.product_id) = (moved.stall_id, moved.month, moved.
 
 ALTER TABLE product_days ALTER own_cents DROP DEFAULT;
 ALTER TABLE product_months ALTER own_cents DROP DEFAULT;
+
+-- NOT EXISTS may be planned as a scan of every void, for each lot or account.
+CREATE OR REPLACE VIEW standing_counts AS
+SELECT * FROM counts c
+WHERE (SELECT true FROM records v WHERE v.stall_id = c.stall_id AND v.voids_id = c.record_id) IS NULL;
