@@ -15,7 +15,9 @@ const fromSnapshot =
     inSnapshot(db, tx => read(tx, params.stallId, query));
 
 export const reportRoutes = [
-  route(endpoints.readSalesByDay, fromSnapshot(salesByDay)),
+  route(endpoints.readSalesByDay, ({db, params, query}) =>
+    salesByDay(db, params.stallId, query),
+  ),
   route(endpoints.reportDailySales, fromSnapshot(dailySales)),
   route(endpoints.reportCashClose, fromSnapshot(cashClose)),
   route(endpoints.reportFundBalances, fromSnapshot(fundBalances)),
