@@ -6,7 +6,8 @@ export const joinRecords = `
   CROSS JOIN LATERAL (
     SELECT * FROM records WHERE stall_id = l.stall_id AND id = l.record_id LIMIT 1) own
   CROSS JOIN LATERAL (
-    SELECT * FROM records WHERE stall_id = l.stall_id AND id = coalesce(own.voids_id, own.id) LIMIT 1) shown`;
+    SELECT own.* WHERE own.voids_id IS NULL
+    UNION ALL SELECT * FROM records WHERE stall_id = l.stall_id AND id = own.voids_id LIMIT 1) shown`;
 
 /** SQL for "this record of stall $1 has a void". EXISTS may be planned as a scan of every void. */
 export const isVoided = (recordId: string): string =>

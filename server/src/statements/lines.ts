@@ -1,4 +1,4 @@
-import {beginning, type StatementLine} from '@steelyard/ledger';
+import {beginning, type Book, type StatementLine} from '@steelyard/ledger';
 import {chunkRows, linesIn} from '../books/cut';
 import {
   newestFirst,
@@ -9,35 +9,40 @@ import {
 import type {Range} from '../books/range';
 import {isVoided, joinRecords} from '../books/records';
 import {statement, type Db} from '../db/sql';
+import {describeGoods, type Goods, type RecordLine} from './goods';
 import {towardBalance, type Subject} from './subject';
 
-export type PostingRow = Keyed &
-  Omit<StatementLine, 'id' | 'occurredAt' | 'amountCents' | 'balanceCents'> & {
+type StoredRow = Keyed &
+  Omit<
+    StatementLine,
+    'id' | 'occurredAt' | 'amountCents' | 'balanceCents' | keyof Goods
+  > & {
+    book: Book;
+    lines: RecordLine[] | null;
     subjectId: string;
     cents: number;
     recordAt: string;
   };
 
-const goods = `
-  SELECT coalesce(jsonb_agg(jsonb_build_object(
-      'productId', p.id, 'name', p.name, 'unit', p.unit, 'qty', line->'qty', 'weighing', line->'weighing',
-      'unitPriceCents', coalesce(line->'unitPriceCents', line->'unitCostCents'),
-      'lineCents', line->'lineCents') ORDER BY position), '[]') AS goods,
-    coalesce(sum((line->'lineCents')::bigint - (line->'netCents')::bigint), 0) AS "discountCents"
-  FROM jsonb_array_elements(shown.body->'lines') WITH ORDINALITY AS lines (line, position)
-  CROSS JOIN LATERAL (
-    SELECT * FROM products WHERE stall_id = $1 AND id = (line->>'productId')::uuid LIMIT 1) p
-  WHERE l.part IN ('sale', 'purchase')
-    AND (l.book <> 'consignor' OR (line->>'truckloadId')::uuid = l.truckload_id)`;
+type PostingRow = StoredRow & Goods;
 
-const selectLines = (where: string, order: string, limit: string) =>
-  statement<PostingRow>(`
+/** A consignor is shown only the goods of the posting's truckload. */
+const linesOf = ({book, truckloadId, lines}: StoredRow) =>
+  (lines ?? []).filter(
+    line =>
+      book !== 'consignor' ||
+      ('truckloadId' in line && line.truckloadId === truckloadId),
+  );
+
+function selectLines(where: string, order: string, limit: string) {
+  const select = statement<StoredRow>(`
     SELECT ${oldestFirst}, l.subject_id AS "subjectId", l.cents,
       l.record_id AS "recordId", l.created_by AS "createdBy", l.part AS kind,
       json_build_object('id', shown.id, 'recordKind', shown.kind, 'day', shown.day) AS record,
       shown.occurred_at AS "recordAt", own.kind = 'void' AS "isVoid", l.cause_id IS NOT NULL AS "isCorrection",
       ${isVoided('own.id')} AS "wasVoided",
-      shown.body->'number' AS "ticketNumber", shown.body->>'category' AS category, goods.*,
+      shown.body->'number' AS "ticketNumber", shown.body->>'category' AS category,
+      CASE WHEN l.part IN ('sale', 'purchase') THEN shown.body->'lines' END AS lines, l.book,
       coalesce(own.body->>'reason', own.body->>'note') AS note,
       (SELECT name FROM contacts WHERE l.book = 'fund' AND stall_id = $1 AND id = shown.contact_id) AS "contactName",
       (SELECT name FROM fund_accounts WHERE stall_id = $1 AND id = coalesce(
@@ -48,8 +53,17 @@ const selectLines = (where: string, order: string, limit: string) =>
         WHERE stall_id = $1 AND id = coalesce(l.truckload_id, shown.truckload_id)) AS "truckloadLabel"
     FROM (SELECT * FROM postings l WHERE stall_id = $1 AND ${where} ORDER BY ${order} LIMIT ${limit}) l
     ${joinRecords}
-    CROSS JOIN LATERAL (${goods}) goods
     ORDER BY ${order}`);
+  return async (
+    db: Db,
+    stallId: string,
+    ...values: unknown[]
+  ): Promise<PostingRow[]> => {
+    const rows = await select(db, stallId, ...values);
+    const goodsOf = await describeGoods(db, stallId, rows.flatMap(linesOf));
+    return rows.map(row => Object.assign(row, goodsOf(linesOf(row))));
+  };
+}
 
 /** Two statements, so that each keeps to its own index. */
 function linesWhere(where: string, order: string, limit: string) {
@@ -110,6 +124,8 @@ export function toLine(
     at,
     place: _place,
     subjectId: _subjectId,
+    book: _book,
+    lines: _lines,
     seq,
     n,
     cents,
