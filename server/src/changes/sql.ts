@@ -11,7 +11,7 @@ import {selectContacts} from '../contacts/rows';
 import {statement} from '../db/sql';
 import {selectFundAccounts} from '../fundAccounts/rows';
 import {selectProducts} from '../products/rows';
-import {selectRecords, type RecordRow} from '../records/rows';
+import {selectRecords} from '../records/rows';
 import {selectLots, type LotRow} from '../stock/rows';
 import {selectTruckloads, type TruckloadRow} from '../truckloads/rows';
 
@@ -49,10 +49,12 @@ export const salesDays = statement<SalesDay>(`
     own_cents + consigned_cents AS "totalCents"
   FROM sales_days ${changed} AND day >= $3`);
 
-export const records = statement<RecordRow>(`${selectRecords()}
-  WHERE r.stall_id = $1 AND r.id = ANY (ARRAY(
+export const records = selectRecords(
+  'records',
+  `WHERE r.stall_id = $1 AND r.id = ANY (ARRAY(
     SELECT coalesce(voids_id, id) FROM records WHERE stall_id = $1 AND seq > $2
-    UNION SELECT id FROM items ${changed}))`);
+    UNION SELECT id FROM items ${changed}))`,
+);
 
 export const postedSince = statement<{id: string}>(
   'SELECT id FROM records WHERE stall_id = $1 AND seq > $2 AND created_by = $3',
@@ -74,10 +76,12 @@ export const truckloadsInPlay = statement<TruckloadRow>(`${selectTruckloads}
 export const lotsInPlay = statement<LotRow>(`${selectLots}
   WHERE stall_id = $1 AND (truckload_id IS NULL OR truckload_id IN (SELECT unnest($2::uuid[])))`);
 
-export const recordsInPlay = statement<RecordRow>(`${selectRecords()}
-  WHERE r.stall_id = $1 AND r.id = ANY (ARRAY(
+export const recordsInPlay = selectRecords(
+  'records',
+  `WHERE r.stall_id = $1 AND r.id = ANY (ARRAY(
     SELECT id FROM records WHERE stall_id = $1 AND kind = ANY ($3) AND day >= $2
-    UNION SELECT id FROM items WHERE stall_id = $1 AND open_cents > 0 AND record_kind = 'ticket'))`);
+    UNION SELECT id FROM items WHERE stall_id = $1 AND open_cents > 0 AND record_kind = 'ticket'))`,
+);
 
 export const approvalsInPlay = statement<ApprovalRow>(
   `${selectApprovals} AND (status = 'waiting' OR id = ANY ($3))`,

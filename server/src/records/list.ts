@@ -10,14 +10,14 @@ import * as z from 'zod';
 import {statement, type Db} from '../db/sql';
 import {ownerAccountIds} from '../fundAccounts/rows';
 import {readCursor, toPage} from '../http/paging';
-import {listSql, type Filters} from './listSql';
-import {toRecord, type RecordRow} from './rows';
+import {listSql, newestFirst, type Filters} from './listSql';
+import {selectRecords, toRecord} from './rows';
 
 const cursorKey = z.tuple([field.day, field.moment, z.int()]);
 
 const matchingCustomers = statement<{id: string}>(`
   SELECT id FROM contacts WHERE stall_id = $1 AND kind = 'customer'
-    AND (strpos(lower(name), lower($2)) > 0 OR strpos(phone, $2) > 0)`);
+    AND (strpos(lower(name), (SELECT lower($2))) > 0 OR strpos(phone, $2) > 0)`);
 
 export async function listRecords(
   db: Db,
@@ -40,7 +40,7 @@ export async function listRecords(
         ? {accountIds: hiddenIds, userId: viewer.userId}
         : undefined,
   });
-  const rows = await statement<RecordRow>(text)(db, ...values);
+  const rows = await selectRecords(text, newestFirst)(db, ...values);
   const {items, next} = toPage(rows, limit, row => [
     row.day,
     row.occurredAt,

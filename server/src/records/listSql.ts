@@ -1,6 +1,6 @@
 import type {RecordKind} from '@steelyard/ledger';
 import {isVoided} from '../books/records';
-import {selectRecords} from './rows';
+import {boundsOf} from '../books/range';
 
 /** Every filter that some kind of record has. */
 export type Filters = {limit: number} & Partial<
@@ -48,7 +48,8 @@ const itemTests: Record<string, string> = {
 };
 
 function testsOf({recordKind, filters, below, hidden}: Listing, bind: Bind) {
-  const {kind, category, status, from = '-infinity'} = filters;
+  const {kind, category} = filters;
+  const [from] = boundsOf(filters);
   return [
     `stall_id = $1 AND kind = '${recordKind}'`,
     `day >= ${bind(from)} AND (day, occurred_at, seq) < (${below.map(bind)})`,
@@ -59,8 +60,6 @@ function testsOf({recordKind, filters, below, hidden}: Listing, bind: Bind) {
     // These two repeat the conditions of the indexes that are to be taken.
     kind && kind !== 'receipt' && "body ->> 'kind' <> 'receipt'",
     category && category !== 'ticket' && "body ->> 'category' <> 'ticket'",
-    status &&
-      `(SELECT ${itemTests[status]} FROM items i WHERE stall_id = $1 AND id = r.id)`,
     hidden &&
       `(created_by = ${bind(hidden.userId)} OR NOT
         array_remove(ARRAY[body ->> 'fromAccountId', body ->> 'toAccountId'], NULL) <@ ${bind(hidden.accountIds)})`,
@@ -83,9 +82,10 @@ function sourceOf({productId, status}: Filters, bind: Bind) {
     : 'records';
 }
 
-const newestFirst = 'ORDER BY r.day DESC, r.occurred_at DESC, r.seq DESC';
+export const newestFirst =
+  'ORDER BY r.day DESC, r.occurred_at DESC, r.seq DESC';
 
-/** Holds only the filters that are set, since a statement is planned without its values. */
+/** SQL for a page's records. It holds only the filters that are set, since a statement is planned without its values. */
 export function listSql(listing: Listing): {text: string; values: unknown[]} {
   const {stallId, filters, matchIds} = listing;
   const values: unknown[] = [stallId];
@@ -95,8 +95,13 @@ export function listSql(listing: Listing): {text: string; values: unknown[]} {
   const top = `${newestFirst} LIMIT ${bind(filters.limit + 1)}`;
   // A purchase may have one product on two lines.
   const once = filters.productId ? 'DISTINCT' : '';
+  const inStatus = filters.status
+    ? `(SELECT ${itemTests[filters.status]} FROM items i WHERE stall_id = $1 AND id = r.id)`
+    : 'true';
+  const passing = (from: string) =>
+    `${from} r WHERE ${tests} AND ${from === 'records' ? inStatus : 'true'}`;
   const keys = (from: string, test: string, newest = top) =>
-    `(SELECT ${once} day, occurred_at, seq FROM ${from} r WHERE ${tests} AND ${test} ${newest})`;
+    `(SELECT ${once} day, occurred_at, seq FROM ${passing(from)} AND ${test} ${newest})`;
 
   function search(q: string) {
     const matches = `unnest(${bind(matchIds)}::uuid[]) matches (id)`;
@@ -112,8 +117,14 @@ export function listSql(listing: Listing): {text: string; values: unknown[]} {
           LATERAL ${keys(source, `contact_id = matches.id AND day >= coalesce(${reach}, '-infinity')`)} theirs) r ${top})`;
   }
 
-  const page = filters.q ? search(filters.q) : keys(source, 'true');
-  const records = `(SELECT whole.* FROM ${page} page,
+  const recordsOf = (page: string) => `(SELECT whole.* FROM ${page} page,
     LATERAL (SELECT * FROM records WHERE stall_id = $1 AND seq = page.seq LIMIT 1) whole)`;
-  return {text: `${selectRecords(records)} ${newestFirst}`, values};
+  if (filters.q) {
+    return {text: recordsOf(search(filters.q)), values};
+  }
+  const text =
+    source === 'records'
+      ? `(SELECT * FROM ${passing(source)} ${top})`
+      : recordsOf(keys(source, 'true'));
+  return {text, values};
 }

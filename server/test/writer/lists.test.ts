@@ -74,6 +74,11 @@ test.each([
   expect(await listed(`/tickets?${query}`, 'number')).toEqual(numbers);
 });
 
+test('a range that runs backward is refused', async () => {
+  const path = `${stall.path}/tickets?from=2027-01-07&to=2027-01-06`;
+  expect((await owner.get(path)).body.code).toBe('invalid');
+});
+
 test('a ticket is found by its slip code, and among its customer’s debts', async () => {
   const code = tickets[1].slipCode.toLowerCase();
   expect(await listed(`/tickets?q=${code}`, 'number')).toEqual([2]);

@@ -34,7 +34,7 @@ const nextOfKind = (kind: string) => `(
   WHERE stall_id = $1 AND ${kind} AND (day, occurred_at, seq) > ($3, $4, $5) AND day <= $6 AND seq <= $7
   ORDER BY day, occurred_at, seq LIMIT ${chunkRows})`;
 
-const selectRecords = statement<RecordRow<never>>(`
+const selectChunk = statement<RecordRow<never>>(`
   SELECT day, occurred_at AS "occurredAt", seq, created_by AS "createdBy", kind = 'void' AS "isVoid",
     ${isVoided('r.id')} AS "wasVoided", body->>'reason' AS reason,
     (SELECT open_cents FROM items WHERE stall_id = $1 AND id = r.id) AS "owedCents",
@@ -60,7 +60,7 @@ async function* linesOf<Body extends Ticket | Purchase>(
 ): AsyncGenerator<LineRow<Body>[]> {
   const [from, to] = boundsOf(range);
   for await (const records of inChunks<RecordRow<Body>>(last =>
-    selectRecords(
+    selectChunk(
       db,
       stall.id,
       kind,
