@@ -69,6 +69,8 @@ const table = {
   kg: ['kg', '公斤'],
   box: ['box', '箱'],
   piece: ['piece', '个'],
+  boxes: ['boxes', '箱'],
+  pieces: ['pieces', '个'],
 
   'part.opening': ['Opening balance', '期初余额'],
   'part.purchase': ['Purchase', '进货'],

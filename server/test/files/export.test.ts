@@ -180,6 +180,15 @@ stallCase(
   },
 );
 
+stallCase('a statement counts boxes in the plural', async s => {
+  const melon = {productId: s.product('Melon', 'box'), unitPriceCents: 900};
+  s.ticket([s.line(1, melon), s.line(2, melon)]);
+  const {Statement} = await download(s, `/contacts/${s.b}/statement`);
+  expect(under(Statement, 'Details')[1]).toEqual([
+    'Melon 1 box × 9.00; Melon 2 boxes × 9.00',
+  ]);
+});
+
 stallCase('an account of sales saves down to what is left to pay', async s => {
   await tradeTwoDays(s);
   s.pay('truckload', 400, {truckloadId: s.t});

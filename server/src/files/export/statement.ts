@@ -14,6 +14,8 @@ import {readContext} from './context';
 
 type Row = Partial<StatementLine> & {item: string};
 
+const plural = {jin: 'jin', kg: 'kg', box: 'boxes', piece: 'pieces'} as const;
+
 export const exportStatement =
   (find: FindSubject) =>
   async (
@@ -68,7 +70,7 @@ export const exportStatement =
         truckloadLabel,
         ...goods.map(
           ({name, qty, unit, unitPriceCents}) =>
-            `${name} ${qty} ${say(unit)} × ${formatCents(unitPriceCents)}`,
+            `${name} ${qty} ${say(qty === '1' ? unit : plural[unit])} × ${formatCents(unitPriceCents)}`,
         ),
         discountCents && `${say('discount')} ${formatCents(discountCents)}`,
         contactName,
