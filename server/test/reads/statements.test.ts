@@ -55,6 +55,17 @@ stallCase(
   },
 );
 
+stallCase('a supplier’s statement shows the goods at their cost', async s => {
+  const weighing = {packages: 2, grossQty: '102', tareQty: '1'};
+  s.buy(0, 0, {lines: [s.line(100, {unitCostCents: 120, weighing})]});
+  expect((await statement(s, s.a)).items).toMatchObject([
+    {
+      discountCents: 0,
+      goods: [{qty: '100', unitPriceCents: 120, lineCents: 12000, weighing}],
+    },
+  ]);
+});
+
 stallCase(
   'an opening is the oldest line with no start date, and else in the opening figure',
   async s => {
