@@ -24,7 +24,14 @@ export function fault(
 export const maybe = <Schema extends z.ZodType>(schema: Schema) =>
   schema.nullable().default(null);
 
-export const id = z.guid(orRequired('malformed')).toLowerCase();
+/** Not the nil UUID, which the stored books use for "none". */
+export const id = z
+  .guid(orRequired('malformed'))
+  .toLowerCase()
+  .refine(
+    value => value !== '00000000-0000-0000-0000-000000000000',
+    because('malformed'),
+  );
 
 export const day = z.iso
   .date(orRequired('malformed'))

@@ -12,7 +12,7 @@ const listLots = statement<LotRow>(`
   ORDER BY product_id, source_id
   LIMIT $4`);
 
-const sortKey = z.tuple([field.id, field.id]);
+const sortKey = z.tuple([field.id, z.guid()]);
 
 export const stockRoutes = [
   route(endpoints.listStock, async ({db, caller, params, query}) => {

@@ -24,6 +24,20 @@ stallCase(
 );
 
 stallCase(
+  'the nil id names no truckload or contact, since the books use it for none',
+  async s => {
+    const id = '00000000-0000-0000-0000-000000000000';
+    s.buy(100, 120);
+    s.answers('invalid', s.consign(50, {truckload: {id, label: 'T'}}));
+    s.answers(
+      'invalid',
+      s.write('/contacts', {id, kind: 'customer', name: 'N'}),
+    );
+    await s.shows({stock: '100', worth: 12000});
+  },
+);
+
+stallCase(
   'the in/out log shows voids and openings, and no mere change of value',
   async s => {
     const ticket = s.sell(15, 200, at('08:00'));
