@@ -178,6 +178,7 @@ test.each(seeds)(
         .some(
           ({id: earlierId, command}) =>
             named.includes(earlierId) ||
+            named.includes(derivedId(earlierId, 0)) ||
             command.request.payments?.some((_, n) =>
               named.includes(derivedId(earlierId, n)),
             ) ||

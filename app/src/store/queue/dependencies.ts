@@ -21,6 +21,10 @@ function idsCreated(command: Command): string[] {
   if (command.kind === 'ticket') {
     return [id, ...command.request.payments.map((_, n) => derivedId(id, n))];
   }
+  if (command.kind === 'opening' && command.request.contactId) {
+    // A consignor's brings a truckload with it.
+    return [id, derivedId(id, 0)];
+  }
   return command.kind === 'purchase' && command.request.truckload
     ? [id, command.request.truckload.id]
     : [id];
