@@ -18,4 +18,8 @@ export const limits = {
   pageItems: 500,
   bodyBytes: 2 * 1024 * 1024,
   backdatedDays: 7,
+  /** For how long after it arrived a device keeps a truckload with nothing left on it. */
+  truckloadDays: 30,
+  /** How many counts of each lot and account a device is told of. */
+  latestCounts: 3,
 } as const;

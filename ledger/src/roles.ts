@@ -50,6 +50,16 @@ export const can = (held: readonly Role[], permission: Permission): boolean =>
   held.includes('owner') ||
   roleTable[permission].some(role => held.includes(role));
 
+/** The roles whose permissions both sets have. */
+export function rolesInBoth(some: Role[], others: readonly Role[]): Role[] {
+  if (others.includes('owner')) {
+    return some;
+  }
+  return some.includes('owner')
+    ? [...others]
+    : some.filter(role => others.includes(role));
+}
+
 /** The row of the role table that speaks of this kind of contact. */
 export const contactGroup = (kind: string): 'customers' | 'sources' =>
   kind === 'customer' ? 'customers' : 'sources';

@@ -1,3 +1,4 @@
+import type {ChangedRows, Counted} from './api/changes';
 import type {Contact} from './api/contacts';
 import type {FundAccount} from './api/fundAccounts';
 import {recordApi, type AnyRecord} from './api/records';
@@ -31,13 +32,16 @@ export function ownContactFor(held: Held, contact: Contact): Contact {
 
 export function fundAccountFor(
   held: Held,
-  {balanceCents, ...named}: FundAccount,
-): FundAccount {
-  return {...named, ...(canSeeBalance(held, named) && {balanceCents})};
+  {balanceCents, counts, ...named}: FundAccount & Counted,
+): FundAccount & Counted {
+  return {...named, ...(canSeeBalance(held, named) && {balanceCents, counts})};
 }
 
-export function lotFor(held: Held, {valueCents, ...counted}: Lot): Lot {
-  return {...counted, ...(can(held, 'stock.keep') && {valueCents})};
+export function lotFor(
+  held: Held,
+  {valueCents, counts, ...onHand}: Lot & Counted,
+): Lot & Counted {
+  return {...onHand, ...(can(held, 'stock.keep') && {valueCents, counts})};
 }
 
 export function truckloadFor(held: Held, truckload: Truckload): Truckload {
@@ -97,4 +101,24 @@ export function ownRecordFor(
     : 'allocations' in record
       ? {...record, allocations: []}
       : record;
+}
+
+/** The server filters a stall's rows so, and a device filters its own again when it loses a role. */
+export function rowsFor(viewer: Viewer, rows: ChangedRows): ChangedRows {
+  const {roles} = viewer;
+  const ownerAccountIds = rows.fundAccounts
+    .filter(({kind}) => kind === 'owner')
+    .map(({id}) => id);
+  return {
+    fundAccounts: can(roles, 'accounts.names')
+      ? rows.fundAccounts.map(account => fundAccountFor(roles, account))
+      : [],
+    contacts: rows.contacts.flatMap(row => contactFor(roles, row) ?? []),
+    truckloads: rows.truckloads.map(row => truckloadFor(roles, row)),
+    lots: rows.lots.map(row => lotFor(roles, row)),
+    salesDays: can(roles, 'tickets.read') ? rows.salesDays : [],
+    records: rows.records.flatMap(
+      row => recordFor(viewer, row, ownerAccountIds) ?? [],
+    ),
+  };
 }

@@ -1,5 +1,5 @@
-import type {Changes, Command} from '@steelyard/ledger';
-import {pruned, withChanges, type Mirror} from './mirror';
+import type {Changes, Command, Role} from '@steelyard/ledger';
+import {narrowed, pruned, withChanges, type Mirror} from './mirror';
 import {idsNamed} from './queue/dependencies';
 import {edited, saving, type QueueEdit, type Saved} from './queue/edits';
 import type {Queue} from './queue/entry';
@@ -107,6 +107,17 @@ export class LocalStall {
       await this.shelf.write(await this.shelf.removals(this.prefix('mirror')));
       this.storedMirror = null;
       this.update({mirror: null});
+    });
+
+  /** Drops what these roles may not see, unless a load has replaced that epoch meanwhile. */
+  narrowMirror = (epoch: string, roles: readonly Role[]) =>
+    this.inTurn(async () => {
+      const held = this.state.mirror;
+      if (held?.head.epoch === epoch) {
+        const mirror = narrowed(held, {userId: this.owner.userId, roles});
+        this.update({mirror});
+        await this.storeMirror(mirror).catch(() => {});
+      }
     });
 
   /**

@@ -103,7 +103,7 @@ export class UserStalls {
         stall.roles.join();
 
       for (const {id} of before.filter(stall => changed(stall, stalls))) {
-        // The open stall stays in use until its fresh load has arrived.
+        // The open stall stays in use: its follower narrows it, and loads it afresh.
         const inUse = id === openId && stalls.some(stall => stall.id === id);
         if (!inUse && !this.stopped) {
           await this.get(id).local.forgetMirror();

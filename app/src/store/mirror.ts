@@ -5,10 +5,13 @@ import {
   isOwing,
   limits,
   lotKey,
+  rolesInBoth,
+  rowsFor,
   type AnyRecord,
   type Approval,
   type Changes,
   type StallRows,
+  type Viewer,
 } from '@steelyard/ledger';
 
 type Head = Pick<
@@ -51,6 +54,19 @@ function merged<Row>(
   return next;
 }
 
+const tablesWith = (
+  mirror: Mirror | null,
+  changes: Pick<Changes, (typeof tableNames)[number]>,
+) => ({
+  contacts: merged(mirror?.contacts, changes.contacts, byId),
+  products: merged(mirror?.products, changes.products, byId),
+  truckloads: merged(mirror?.truckloads, changes.truckloads, byId),
+  lots: merged(mirror?.lots, changes.lots, lotKey),
+  salesDays: merged(mirror?.salesDays, changes.salesDays, ({day}) => day),
+  records: merged(mirror?.records, changes.records, byId),
+  approvals: merged(mirror?.approvals, changes.approvals, byId),
+});
+
 /** Whatever the changes leave alone keeps its identity, so screens don't redraw it. */
 export function withChanges(mirror: Mirror | null, changes: Changes): Mirror {
   const {epoch, seq, stall, people, fundAccounts} = changes;
@@ -60,13 +76,42 @@ export function withChanges(mirror: Mirror | null, changes: Changes): Mirror {
   const head = {epoch, seq, stall, people, fundAccounts, heldFrom};
   return {
     head: copyWithStructuralSharing(mirror?.head, head),
-    contacts: merged(mirror?.contacts, changes.contacts, byId),
-    products: merged(mirror?.products, changes.products, byId),
-    truckloads: merged(mirror?.truckloads, changes.truckloads, byId),
-    lots: merged(mirror?.lots, changes.lots, lotKey),
-    salesDays: merged(mirror?.salesDays, changes.salesDays, ({day}) => day),
-    records: merged(mirror?.records, changes.records, byId),
-    approvals: merged(mirror?.approvals, changes.approvals, byId),
+    ...tablesWith(mirror, changes),
+  };
+}
+
+/** No reply has this epoch, so none that was read with the old roles is taken in. */
+const outdatedEpoch = 'outdated';
+
+/** What is left to show, until a fresh load arrives, once the user's roles are these. */
+export function narrowed(mirror: Mirror, viewer: Viewer): Mirror {
+  const {head} = mirror;
+  const roles = rolesInBoth(head.stall.roles, viewer.roles);
+  if (roles.join() === head.stall.roles.join()) {
+    return mirror;
+  }
+  const {fundAccounts, ...rows} = rowsFor(
+    {...viewer, roles},
+    {
+      fundAccounts: head.fundAccounts,
+      contacts: [...mirror.contacts.values()],
+      truckloads: [...mirror.truckloads.values()],
+      lots: [...mirror.lots.values()],
+      salesDays: [...mirror.salesDays.values()],
+      records: [...mirror.records.values()],
+    },
+  );
+  const stall = {...head.stall, roles};
+  return {
+    head: {...head, epoch: outdatedEpoch, stall, fundAccounts},
+    ...tablesWith(null, {
+      ...rows,
+      products: [...mirror.products.values()],
+      // Whoever loses a role is no Owner, and sees only their own.
+      approvals: [...mirror.approvals.values()].filter(
+        ({createdBy}) => createdBy === viewer.userId,
+      ),
+    }),
   };
 }
 
@@ -75,12 +120,10 @@ const kept = <Row>(
   keep: (row: Row) => boolean,
 ) => new Map([...table].filter(([, row]) => keep(row)));
 
-const truckloadDays = 30;
-
 /** Lets go of what is history once the day has turned, but of nothing in `namedIds`. */
 export function pruned(mirror: Mirror, namedIds: ReadonlySet<string>): Mirror {
   const {heldFrom} = mirror.head;
-  const arrivedFrom = addDays(heldFrom, -truckloadDays);
+  const arrivedFrom = addDays(heldFrom, -limits.truckloadDays);
   const salesFrom = addDays(heldFrom, -limits.backdatedDays);
   const stocked = new Set(
     [...mirror.lots.values()]

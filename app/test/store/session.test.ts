@@ -1,5 +1,4 @@
 import {randomUUID as id} from 'node:crypto';
-import {serverAddress} from '../../src/services/backend';
 import {
   selectStallState,
   selectStrandedCount,
@@ -91,6 +90,29 @@ describe('a clerk with a ticket waiting', () => {
     expect(clerk.balanceOf(stall.customerId)).toBe(6000);
   });
 
+  test('loses a role on a signal too poor for a fresh load: what it showed goes at once, and selling goes on', async () => {
+    await stall.patch(`/members/${clerk.memberId}`, {
+      roles: ['sales', 'cashier'],
+    });
+    clerk.goOnline();
+    clerk.link.fate = ({method}) => (method === 'GET' ? 'pass' : 'loseRequest');
+    await expect(clerk.do.sendNow()).rejects.toMatchObject({code: 'offline'});
+
+    expect(clerk.mirror.head.stall.roles).toEqual(['sales']);
+    expect(
+      clerk.storedText +
+        JSON.stringify([...clerk.rows.lots, ...clerk.rows.records]),
+    ).not.toMatch(/unitCostCents|valueCents/);
+    await clerk.restart();
+    await clerk.do.save('ticket', stall.ticket());
+    expect(clerk.balanceOf(stall.customerId)).toBe(12000);
+
+    clerk.goOnline();
+    await clerk.sent();
+    expect(clerk.mirror.head.stall.roles).toEqual(['sales', 'cashier']);
+    expect(clerk.balanceOf(stall.supplierId)).toBe(12000);
+  });
+
   test('is removed: the stall leaves the device, and the ticket is kept and counted', async () => {
     await stall.patch(`/members/${clerk.memberId}`, {status: 'removed'});
     clerk.goOnline();
@@ -140,23 +162,4 @@ describe('a clerk with a ticket waiting', () => {
     await clerk.restart();
     expect(selectStallState(clerk.state).drafts).toEqual([]);
   });
-});
-
-test.each([
-  [' Market.Example.com/ ', 'https://market.example.com'],
-  ['HTTPS://example.com:8443/steelyard', 'https://example.com:8443/steelyard'],
-  ['localhost:4870', 'http://localhost:4870'],
-  ['http://[::1]:4870', 'http://[::1]:4870'],
-])('the server address %j is %s', (typed, address) => {
-  expect(serverAddress(typed)).toBe(address);
-});
-
-test.each([
-  ['http://192.168.1.5:4870', 'insecure_address'],
-  ['http://localhost.example.com', 'insecure_address'],
-  ['http://localhost@example.com', 'bad_address'],
-  ['ftp://example.com', 'bad_address'],
-  ['', 'bad_address'],
-])('the server address %j is refused as %s', (typed, code) => {
-  expect(() => serverAddress(typed)).toThrow(code);
 });

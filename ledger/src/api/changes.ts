@@ -28,6 +28,25 @@ export const person = z.object({
 });
 export type Person = z.infer<typeof person>;
 
+/** A count that isn't void. */
+const latestCount = z.object({
+  recordId: z.string(),
+  at: z.string(),
+  place: z.int(),
+  /** Its difference after corrections: an account's in cents, a lot's in thousandths. */
+  units: z.int(),
+});
+export type LatestCount = z.infer<typeof latestCount>;
+
+/** Oldest first, so that a device can foresee a void of one. Absent where the value or balance is. */
+const counts = z.array(latestCount).optional();
+
+/** A lot or a fund account, as a device keeps it. */
+export interface Counted {
+  countedAt: string | null;
+  counts?: LatestCount[];
+}
+
 /** Rows as they stood at `seq`, through the caller's roles. */
 export const changes = z.object({
   epoch: z.string(),
@@ -37,11 +56,11 @@ export const changes = z.object({
   stall,
   /** Always everyone, and every account that the roles may see, oldest first. */
   people: z.array(person),
-  fundAccounts: z.array(fundAccount),
+  fundAccounts: z.array(fundAccount.extend({counts})),
   contacts: z.array(contact),
   products: z.array(product),
   truckloads: z.array(truckload),
-  lots: z.array(lot),
+  lots: z.array(lot.extend({counts})),
   salesDays: z.array(salesDay),
   records: z.array(anyRecord),
   approvals: z.array(approval),
@@ -49,6 +68,12 @@ export const changes = z.object({
   postedIds: z.array(z.string()),
 });
 export type Changes = z.infer<typeof changes>;
+
+/** The tables that each role sees in its own way. */
+export type ChangedRows = Pick<
+  Changes,
+  'fundAccounts' | 'contacts' | 'truckloads' | 'lots' | 'salesDays' | 'records'
+>;
 
 const path = '/stalls/:stallId/changes';
 const mostPendingIds = 50_000;
@@ -58,7 +83,7 @@ export const changeEndpoints = defineEndpoints({
     method: 'GET',
     path,
     summary:
-      'Wait briefly for the rows changed after `since`; `epoch_changed` asks for a fresh load',
+      'Wait briefly for the rows changed after `since`; `epoch_changed` asks for a fresh load, and gives the caller’s `roles`',
     access: 'member',
     query: z.object({
       since: z.coerce.number<number>().int().min(0).default(0),

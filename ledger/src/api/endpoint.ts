@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {limits} from '../limits';
 import {reasons, statusOf, type ErrorCode, type Reason} from '../refusal';
-import type {Permission} from '../roles';
+import {roles, type Permission} from '../roles';
 import * as field from './fields';
 
 /**
@@ -73,5 +73,7 @@ export const problem = z.looseObject({
       }),
     )
     .optional(),
+  /** With `epoch_changed`, the roles that the caller holds now. */
+  roles: z.array(z.enum(roles)).optional(),
 });
 export type Problem = z.infer<typeof problem>;

@@ -80,7 +80,9 @@ export interface Position {
   place: number;
 }
 
-export const comparePositions = (a: Position, b: Position): number =>
+type Spot = Omit<Position, 'day'>;
+
+export const comparePositions = (a: Spot, b: Spot): number =>
   a.at === b.at ? a.place - b.place : a.at < b.at ? -1 : 1;
 
 /** A posting or move as it is stored. */

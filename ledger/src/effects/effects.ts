@@ -48,6 +48,19 @@ export const truckloadSide = (truckloadId: string, known: Known): Side => ({
   truckloadId,
 });
 
+/** The side of a record that names a buyer, a supplier or a consignor's truckload. */
+export function contactSide(
+  {contactId, truckloadId}: Record<'contactId' | 'truckloadId', string | null>,
+  known: Known,
+): Side {
+  if (truckloadId) {
+    return truckloadSide(truckloadId, known);
+  }
+  return contactId && known.contactKind(contactId) === 'supplier'
+    ? supplierSide(contactId)
+    : buyerSide(contactId);
+}
+
 const postingTo = (
   {book, subjectId, truckloadId}: Side,
   part: Posting['part'],

@@ -1,28 +1,15 @@
 import type {WriteOff} from '../api';
-import {
-  buyerSide,
-  flow,
-  supplierSide,
-  truckloadSide,
-  type Effects,
-  type Known,
-} from './effects';
+import {contactSide, flow, type Effects, type Known} from './effects';
 
-export function writeOffEffects(
-  {
-    lossCents,
-    contactId,
-    truckloadId,
-  }: Pick<WriteOff, 'lossCents' | 'contactId' | 'truckloadId'>,
+export const writeOffEffects = (
+  writeOff: Pick<WriteOff, 'lossCents' | 'contactId' | 'truckloadId'>,
   known: Known,
-): Effects {
-  const contact =
-    contactId && known.contactKind(contactId) === 'supplier'
-      ? supplierSide(contactId)
-      : buyerSide(contactId);
-  const side = truckloadId ? truckloadSide(truckloadId, known) : contact;
-  return {
-    moves: [],
-    postings: flow('write_off', lossCents, side, {book: 'write_offs'}),
-  };
-}
+): Effects => ({
+  moves: [],
+  postings: flow(
+    'write_off',
+    writeOff.lossCents,
+    contactSide(writeOff, known),
+    {book: 'write_offs'},
+  ),
+});

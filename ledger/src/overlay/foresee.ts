@@ -59,7 +59,7 @@ function movedSince(layer: Layer, moment: string) {
   const moved = new Map<string, number>();
   for (const record of layer.rows.records.values()) {
     const sign =
-      Number(standsAt(record).occurredAt > moment) -
+      Number(standsAt(record).at > moment) -
       Number(record.voided !== null && record.voided.occurredAt > moment);
     if (sign !== 0 && record.sync !== 'refused') {
       for (const move of recordEffects(record, layer).moves) {

@@ -1,13 +1,14 @@
 import type {CreateCommand, RequestOf, VoidRequest} from '../api';
+import {isClosed} from '../books/dating';
 import {addDays, dayOf} from '../days';
 import {paidNowReceipts} from '../effects';
-import {lotKey} from '../ids';
 import {contactFor, fundAccountFor} from '../visibility';
 import {applyCredit, payTickets} from './allocation';
+import {addCounts} from './counts';
 import {foresee, type Head, type QueuedRecordKind} from './foresee';
 import {contactOf, Layer, type Onlooker} from './Layer';
 import {recordEffects, standsAt} from './recordEffects';
-import {emptyLot, type LocalRecord, type StallRows, type Unsent} from './rows';
+import type {LocalRecord, StallRows, Unsent} from './rows';
 import {addToSales, applyEffects, settleCommission} from './totals';
 import {enterVoid} from './voiding';
 
@@ -25,7 +26,7 @@ function headOf(
       ? request.occurredAt
       : savedAt;
   const day = dayOf(occurredAt, stall);
-  const movesOn = request.nextDay && day <= (stall.closedThrough ?? '');
+  const movesOn = request.nextDay && isClosed(stall, day);
   return {
     id: request.id,
     stallId: stall.id,
@@ -68,19 +69,13 @@ function enterRecord(
   } else if ('allocations' in record && 'ticketIds' in command.request) {
     payTickets(layer, record, command.request.ticketIds);
   } else if (record.recordKind === 'stocktake') {
-    for (const line of record.lines) {
-      const lot =
-        layer.get('lots', lotKey(line)) ?? emptyLot(line, layer.stall);
-      if ((lot.countedAt ?? '') < record.occurredAt) {
-        layer.put('lots', lotKey(line), {...lot, countedAt: record.occurredAt});
-      }
-    }
+    addCounts(layer, record);
   } else if (record.recordKind === 'commissionChange') {
     const {truckloadId, commissionBps} = record;
     const truckload = layer.get('truckloads', truckloadId);
     if (truckload) {
       layer.put('truckloads', truckloadId, {...truckload, commissionBps});
-      settleCommission(layer, truckloadId, record);
+      settleCommission(layer, truckloadId, standsAt(record));
     }
   }
   return record;

@@ -1,21 +1,18 @@
-import type {Move} from '../books/lines';
+import type {Move, Position} from '../books/lines';
 import {beginning} from '../days';
 import {
   balanceSign,
-  buyerSide,
   cashEntryEffects,
+  contactSide,
   fundSide,
   purchaseEffects,
-  supplierSide,
   ticketEffects,
-  truckloadSide,
   writeOffEffects,
   type Effects,
   type Known,
 } from '../effects';
 import {toMilli} from '../numbers/decimal';
 import type {LocalRecord} from './rows';
-import type {When} from './totals';
 
 const moving = (moves: Move[]): Effects => ({moves, postings: []});
 
@@ -23,18 +20,12 @@ function openingEffects(
   opening: LocalRecord<'opening'>,
   known: Known,
 ): Effects {
-  const {amountCents, accountId, contactId, productId, truckloadId, qty} =
-    opening;
+  const {amountCents, accountId, productId, truckloadId, qty} = opening;
   if (productId && qty) {
     const goods = {qtyMilli: toMilli(qty), valueCents: amountCents};
     return moving([{productId, truckloadId, reason: 'opening', ...goods}]);
   }
-  const contactSide =
-    contactId && known.contactKind(contactId) === 'supplier'
-      ? supplierSide
-      : buyerSide;
-  const ownSide = accountId ? fundSide(accountId) : contactSide(contactId);
-  const side = truckloadId ? truckloadSide(truckloadId, known) : ownSide;
+  const side = accountId ? fundSide(accountId) : contactSide(opening, known);
   const cents = balanceSign(side.book) * amountCents;
   return {moves: [], postings: [{...side, part: 'opening', cents}]};
 }
@@ -91,7 +82,11 @@ export function recordEffects(record: LocalRecord, known: Known): Effects {
 }
 
 /** Where a record's effects stand in the books: an opening's before all others. */
-export const standsAt = ({recordKind, day, occurredAt}: LocalRecord): When =>
-  recordKind === 'opening'
-    ? {day: beginning.day, occurredAt: beginning.at}
-    : {day, occurredAt};
+export function standsAt(record: LocalRecord): Position {
+  const {day, seq: place} = record;
+  if (record.recordKind === 'opening') {
+    return {...beginning, place};
+  }
+  const at = 'countedAt' in record ? record.countedAt : record.occurredAt;
+  return {day, at, place};
+}

@@ -2,6 +2,7 @@ import type {
   AnyRecord,
   Command,
   Contact,
+  Counted,
   FundAccount,
   Lot,
   Product,
@@ -37,11 +38,11 @@ export type LocalRecord<Kind extends RecordKind = RecordKind> = Extract<
 >;
 
 export interface RowOf {
-  accounts: Local<FundAccount>;
+  accounts: Local<FundAccount & Counted>;
   contacts: Local<Contact>;
   products: Local<Product>;
   truckloads: Local<Truckload>;
-  lots: Lot;
+  lots: Lot & Counted;
   salesDays: SalesDay;
   records: LocalRecord;
 }
@@ -96,7 +97,7 @@ export const emptySalesDay = (day: string): SalesDay => ({
 export const emptyLot = (
   {productId, truckloadId}: LotRef,
   {roles}: Stall,
-): Lot =>
+): RowOf['lots'] =>
   lotFor(roles, {
     productId,
     truckloadId,

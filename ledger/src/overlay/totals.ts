@@ -1,5 +1,5 @@
 import type {SalesDay, Truckload, TruckloadDues} from '../api';
-import type {Move, Posting} from '../books/lines';
+import type {Move, Position, Posting} from '../books/lines';
 import {
   balanceSign,
   commissionToPost,
@@ -11,17 +11,9 @@ import {
 import {lotKey} from '../ids';
 import {toMilli, toQty} from '../numbers/decimal';
 import {mulDiv} from '../numbers/money';
+import {correctedBy} from './counts';
 import type {Layer} from './Layer';
 import {emptyLot, emptySalesDay} from './rows';
-
-export interface When {
-  day: string;
-  occurredAt: string;
-}
-
-/** What moved before a count was already in what was counted. */
-const isCounted = (row: {countedAt: string | null}, {occurredAt}: When) =>
-  row.countedAt !== null && occurredAt < row.countedAt;
 
 const hasDues = <Row extends Truckload>(
   truckload: Row | undefined,
@@ -39,9 +31,12 @@ export function addToSales(
   layer.put('salesDays', day, sales);
 }
 
-function move(layer: Layer, line: Move, when: When) {
+function move(layer: Layer, line: Move, when: Position) {
   const lot = layer.get('lots', lotKey(line)) ?? emptyLot(line, layer.stall);
-  if (!isCounted(lot, when)) {
+  const corrected = correctedBy(lot, when, line.qtyMilli);
+  if (corrected) {
+    layer.put('lots', lotKey(line), corrected);
+  } else {
     const heldMilli = toMilli(lot.qty);
     const moved = {...lot, qty: toQty(heldMilli + line.qtyMilli)};
     if (moved.valueCents !== undefined) {
@@ -59,7 +54,7 @@ function move(layer: Layer, line: Move, when: When) {
 }
 
 /** A balance that the role may not see stays absent. */
-function post(layer: Layer, posting: Posting, when: When) {
+function post(layer: Layer, posting: Posting, when: Position) {
   const {book, subjectId, truckloadId, cents} = posting;
   const truckload = layer.get('truckloads', truckloadId);
   if (hasDues(truckload)) {
@@ -68,9 +63,13 @@ function post(layer: Layer, posting: Posting, when: When) {
   }
 
   const account = layer.get('accounts', subjectId);
-  if (account?.balanceCents !== undefined && !isCounted(account, when)) {
+  if (account?.balanceCents !== undefined) {
     const balanceCents = account.balanceCents + cents;
-    layer.put('accounts', account.id, {...account, balanceCents});
+    layer.put(
+      'accounts',
+      account.id,
+      correctedBy(account, when, cents) ?? {...account, balanceCents},
+    );
   }
 
   const contact = layer.get('contacts', subjectId);
@@ -83,8 +82,7 @@ function post(layer: Layer, posting: Posting, when: When) {
       ...contact,
       balanceCents,
       owingSince: balanceCents === 0 ? null : since,
-      lastTradedAt:
-        lastTradedAt > when.occurredAt ? lastTradedAt : when.occurredAt,
+      lastTradedAt: lastTradedAt > when.at ? lastTradedAt : when.at,
     });
   }
 }
@@ -92,7 +90,7 @@ function post(layer: Layer, posting: Posting, when: When) {
 export function settleCommission(
   layer: Layer,
   truckloadId: string | null | undefined,
-  when: When,
+  when: Position,
 ): void {
   const truckload = layer.get('truckloads', truckloadId);
   const cents = hasDues(truckload) && commissionToPost(truckload);
@@ -106,7 +104,7 @@ export function settleCommission(
 export function applyEffects(
   layer: Layer,
   {moves, postings}: Effects,
-  when: When,
+  when: Position,
 ): void {
   moves.forEach(line => move(layer, line, when));
   postings.forEach(line => post(layer, line, when));

@@ -1,42 +1,37 @@
 import type {VoidCommand} from '../api';
+import type {Position} from '../books/lines';
 import {
   fateOnVoid,
   reverseMove,
   reversePosting,
   takeBackPostings,
 } from '../effects';
-import {lotKey} from '../ids';
+import {alwaysAtOwnMoment} from '../rights';
 import {applyCredit, release} from './allocation';
+import {withdrawCounts} from './counts';
 import type {Head} from './foresee';
 import {contactOf, type Layer} from './Layer';
 import {recordEffects, standsAt} from './recordEffects';
 import type {LocalRecord} from './rows';
-import {addToSales, applyEffects, type When} from './totals';
+import {addToSales, applyEffects} from './totals';
 
 function payBack(
   layer: Layer,
   ticket: LocalRecord<'ticket'>,
-  when: When,
+  when: Position,
   isSlip: boolean,
 ) {
   for (const paid of ticket.paidBy) {
-    const fate = fateOnVoid(ticket, paid, isSlip ? null : when.occurredAt);
+    const fate = fateOnVoid(ticket, paid, isSlip ? null : when.at);
     const cents = fate === 'moves_on' ? 0 : paid.cents;
     const postings = takeBackPostings(ticket.customerId, {...paid, cents});
-    applyEffects(layer, {moves: [], postings}, when);
+    // Money can't go back before it came.
+    const at = paid.occurredAt > when.at ? paid.occurredAt : when.at;
+    applyEffects(layer, {moves: [], postings}, {...when, at});
     release(layer, {ticketId: ticket.id, creditId: paid.recordId}, cents);
   }
   layer.putRecord({...ticket, paidCents: 0, paidBy: [], status: 'void'});
   addToSales(layer, when.day, 'ticketCount', -1);
-}
-
-function forgetCounts(layer: Layer, stocktake: LocalRecord<'stocktake'>) {
-  for (const key of stocktake.lines.map(lotKey)) {
-    const lot = layer.get('lots', key);
-    if (lot?.countedAt === stocktake.occurredAt) {
-      layer.put('lots', key, {...lot, countedAt: null});
-    }
-  }
 }
 
 export function enterVoid(
@@ -46,11 +41,13 @@ export function enterVoid(
   target: LocalRecord,
 ): void {
   const isSlip =
-    ['stocktake', 'settlement', 'opening'].includes(target.recordKind) ||
+    alwaysAtOwnMoment.includes(target.recordKind) ||
     head.occurredAt <= target.occurredAt;
   const {occurredAt} = isSlip ? target : head;
   const day = isSlip || head.day < target.day ? target.day : head.day;
-  const when = isSlip ? {...standsAt(target), day} : {day, occurredAt};
+  const when = isSlip
+    ? {...standsAt(target), day}
+    : {day, at: occurredAt, place: head.seq};
   const record = {
     ...target,
     sync: head.sync,
@@ -65,7 +62,11 @@ export function enterVoid(
   };
   layer.putRecord(record);
 
-  const {moves, postings} = recordEffects(record, layer);
+  const effects = recordEffects(record, layer);
+  const isCount = ['stocktake', 'settlement'].includes(record.recordKind);
+  const {moves, postings} = isCount
+    ? withdrawCounts(layer, record.id, effects)
+    : effects;
   applyEffects(
     layer,
     {moves: moves.map(reverseMove), postings: postings.map(reversePosting)},
@@ -73,8 +74,6 @@ export function enterVoid(
   );
   if (record.recordKind === 'ticket') {
     payBack(layer, record, when, isSlip);
-  } else if (record.recordKind === 'stocktake') {
-    forgetCounts(layer, record);
   } else if ('allocations' in record) {
     for (const {ticketId} of record.allocations) {
       release(layer, {ticketId, creditId: record.id});

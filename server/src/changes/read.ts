@@ -1,17 +1,13 @@
 import {
   addDays,
   can,
-  contactFor,
   dayOf,
   forbidden,
-  fundAccountFor,
   limits,
-  lotFor,
   recordApi,
-  recordFor,
   recordKinds,
   Refusal,
-  truckloadFor,
+  rowsFor,
   type Changes,
   type Viewer,
 } from '@steelyard/ledger';
@@ -23,6 +19,7 @@ import type {Services} from '../services';
 import {readStall} from '../stalls/rows';
 import {toLot} from '../stock/rows';
 import {toTruckload} from '../truckloads/rows';
+import {withLatestCounts} from './counts';
 import * as sql from './sql';
 
 /** With `since` 0, a fresh load. */
@@ -34,7 +31,6 @@ export interface Known {
 
 /** Past this many, a fresh load is less work than catching up. */
 const mostChanges = 20_000;
-const truckloadDays = 30;
 
 function readSince(
   tx: PoolClient,
@@ -61,7 +57,7 @@ async function readInPlay(
   const truckloads = await sql.truckloadsInPlay(
     tx,
     stallId,
-    addDays(today, -truckloadDays),
+    addDays(today, -limits.truckloadDays),
   );
   return Promise.all([
     truckloads,
@@ -96,7 +92,7 @@ export const readChanges = (
         since > seq ||
         seq - since > mostChanges)
     ) {
-      throw new Refusal('epoch_changed', 'Load the stall afresh.');
+      throw new Refusal('epoch_changed', 'Load the stall afresh.', {roles});
     }
     const viewer = {userId, roles};
     const stall = await readStall(tx, stallId, roles);
@@ -132,32 +128,17 @@ export const readChanges = (
       .filter(id => id && !sent.has(id));
     const others =
       lacking.length > 0 ? await sql.truckloadsById(tx, stallId, lacking) : [];
-    const ownerAccountIds = accounts
-      .filter(({kind}) => kind === 'owner')
-      .map(({id}) => id);
+    const rows = rowsFor(viewer, {
+      fundAccounts: accounts,
+      contacts,
+      truckloads: [...truckloads, ...others].map(toTruckload),
+      lots: lots.map(toLot),
+      salesDays,
+      records: records.filter(row => row.recordKind in recordApi).map(toRecord),
+    });
     return {
-      ...{
-        epoch,
-        seq,
-        now: now().toISOString(),
-        stall,
-        people,
-        products,
-        salesDays,
-      },
-      fundAccounts: can(roles, 'accounts.names')
-        ? accounts.map(account => fundAccountFor(roles, account))
-        : [],
-      contacts: contacts.flatMap(contact => contactFor(roles, contact) ?? []),
-      truckloads: [...truckloads, ...others].map(row =>
-        truckloadFor(roles, toTruckload(row)),
-      ),
-      lots: lots.map(row => lotFor(roles, toLot(row))),
-      records: records
-        .filter(row => row.recordKind in recordApi)
-        .flatMap(
-          row => recordFor(viewer, toRecord(row), ownerAccountIds) ?? [],
-        ),
+      ...{epoch, seq, now: now().toISOString(), stall, people, products},
+      ...(await withLatestCounts(tx, stallId, rows)),
       approvals: approvals.map(row => toApproval(viewer, row)),
       postedIds: posted.map(({id}) => id),
     };

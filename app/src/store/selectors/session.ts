@@ -1,4 +1,4 @@
-import {can, dayOf, sum, type Permission} from '@steelyard/ledger';
+import {can, dayOf, isClosed, sum, type Permission} from '@steelyard/ledger';
 import type {Mirror} from '../mirror';
 import type {State} from '../state';
 import {emptyStall, type StallState} from '../state/stalls';
@@ -70,8 +70,8 @@ export const selectToday = memoised(
 
 export const selectClosedDay = memoised(
   [selectStall, selectToday, (state: State) => state.session.nextDayAfter],
-  ({id, closedThrough}, today, nextDayAfter) => {
-    const closed = closedThrough !== null && closedThrough >= today;
-    return {closed, forNextDay: closed && nextDayAfter[id] === today};
+  (stall, today, nextDayAfter) => {
+    const closed = isClosed(stall, today);
+    return {closed, forNextDay: closed && nextDayAfter[stall.id] === today};
   },
 );

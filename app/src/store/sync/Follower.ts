@@ -78,8 +78,12 @@ export class Follower {
       );
       await this.receive(changes, {whole: false, heldSeq: since});
     } catch (error) {
-      if (toApiError(error).code !== 'epoch_changed') {
+      const {code, problem} = toApiError(error);
+      if (code !== 'epoch_changed') {
         throw error;
+      }
+      if (problem?.roles && !this.stopped.aborted) {
+        await this.local.narrowMirror(epoch, problem.roles);
       }
       await this.load();
     }
