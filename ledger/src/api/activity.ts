@@ -14,6 +14,8 @@ const ofRecords = [
   'commission',
 ] as const;
 
+export type NoticeKind = (typeof ofRecords)[number];
+
 export const activityKinds = [...ofRecords, 'roles', 'settings'] as const;
 export type ActivityKind = (typeof activityKinds)[number];
 

@@ -37,6 +37,9 @@ export const day = z.iso
   .date(orRequired('malformed'))
   .refine(value => value >= '0001', because('too_early'));
 
+/** A day that a record can be for. */
+export const tradingDay = day.refine(value => value >= '2000', 'too_early');
+
 /** Becomes UTC with milliseconds, so that moments compare as text. */
 export const moment = z.iso
   .datetime({offset: true, abort: true})

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {reasons} from '../refusal';
+import {languages} from './accounts';
 import {contactKind} from './contacts';
 import {defineEndpoints, rangeQuery} from './endpoint';
 import * as field from './fields';
@@ -91,7 +92,7 @@ export const importResult = z.object({
 });
 export type ImportResult = z.infer<typeof importResult>;
 
-const inLanguage = z.object({language: z.enum(['en', 'zh']).default('en')});
+const inLanguage = z.object({language: z.enum(languages).default('en')});
 export type FileLanguage = z.output<typeof inLanguage>['language'];
 
 const importList = z.enum(['contacts', 'products']);

@@ -81,7 +81,7 @@ export const handoverEndpoints = defineEndpoints({
       'Show what each account should hold; by default today, for the caller',
     access: 'cash.keep',
     query: z.object({
-      day: field.day.refine(day => day >= '2000', 'too_early').optional(),
+      day: field.tradingDay.optional(),
       cashierId: field.id.optional(),
     }),
     reply: settlementPreview,

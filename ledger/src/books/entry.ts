@@ -1,4 +1,10 @@
-import type {Command, RecordHead, RecordKind, RecordOf} from '../api';
+import type {
+  Command,
+  NoticeKind,
+  RecordHead,
+  RecordKind,
+  RecordOf,
+} from '../api';
 import {beginning} from '../days';
 import {balanceSign, tallyTruckload} from '../effects';
 import type {Move, Placed, Position, Posting} from './lines';
@@ -28,13 +34,7 @@ export type Body<Kind extends RecordKind> = Omit<
 
 /** Something about a record that an Owner should look over. */
 export interface Notice {
-  kind:
-    | 'void'
-    | 'discount'
-    | 'write_off'
-    | 'count_difference'
-    | 'backdated'
-    | 'commission';
+  kind: NoticeKind;
   cents: number;
 }
 

@@ -4,7 +4,7 @@ import * as field from '../fields';
 import {recordCalls, recordRequest, recordView} from './record';
 
 export const settlementRequest = recordRequest.extend({
-  day: field.day.refine(day => day >= '2000', 'too_early'),
+  day: field.tradingDay,
   cashierId: field.maybe(field.id),
   closesDay: z.boolean().default(true),
   lines: field.list(
