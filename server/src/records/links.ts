@@ -1,4 +1,10 @@
-import type {CashEntry, RecordKind, Ticket} from '@steelyard/ledger';
+import type {
+  Allocation,
+  CashEntry,
+  Item,
+  RecordKind,
+  Ticket,
+} from '@steelyard/ledger';
 
 /** A ticket's `paidBy`, or the `allocations` of a receipt or write-off. */
 export type Links = Ticket['paidBy'] | CashEntry['allocations'];
@@ -17,6 +23,25 @@ type CreditShare = Share<
 type TicketShare = Share<[day: string, number: number]>;
 
 export type Shares = CreditShare[] | TicketShare[];
+
+export const creditShare = (
+  {cents, against}: Allocation,
+  {id, at, place, recordKind, accountId, createdBy}: Item,
+): CreditShare => [
+  cents,
+  id,
+  at,
+  place,
+  against,
+  recordKind,
+  accountId,
+  createdBy,
+];
+
+export const ticketShare = (
+  {cents}: Allocation,
+  {id, at, place, day, number}: Item,
+): TicketShare => [cents, id, at, place, day, number!];
 
 const sharesWhere = (own: string, other: string, rest: string) => `
   SELECT json_agg(json_build_array(a.cents, o.id, o.at, o.place, ${rest}))

@@ -1,52 +1,32 @@
 import {
-  comparePositions,
   recordApi,
-  type Allocation,
   type AnyRecord,
   type Entry,
-  type Item,
   type RecordKind,
 } from '@steelyard/ledger';
+import {creditShare, linksOf, ticketShare, type Shares} from '../records/links';
 import {toRecord} from '../records/rows';
-
-/** An allocation, and the item at its other end. */
-interface Link {
-  allocation: Allocation;
-  other: Item;
-}
-
-const toPaidBy = ({allocation, other}: Link) => ({
-  recordId: other.id,
-  recordKind: other.recordKind,
-  accountId: other.accountId,
-  cents: allocation.cents,
-  against: allocation.against,
-  createdBy: other.createdBy,
-  occurredAt: other.at,
-});
-
-const toTicketPaid = ({allocation, other}: Link) => ({
-  ticketId: other.id,
-  day: other.day,
-  number: other.number!,
-  cents: allocation.cents,
-});
 
 /**
  * The records of one group, as `readRecords` would give them back. All that has
  * happened to them is in the group's own entries, and a void is never among those.
  */
 export class NewRecords {
-  private readonly byId = new Map<string, {entry: Entry; links: Link[]}>();
+  private readonly byId = new Map<
+    string,
+    {entry: Entry; shares: Shares[number][]}
+  >();
 
   constructor(entries: Entry[]) {
     for (const entry of entries.filter(({kind}) => kind in recordApi)) {
-      this.byId.set(entry.id, {entry, links: []});
+      this.byId.set(entry.id, {entry, shares: []});
       for (const allocation of entry.allocations) {
         const debt = entry.books.item(allocation.debtId);
         const credit = entry.books.item(allocation.creditId);
-        this.byId.get(debt.id)?.links.push({allocation, other: credit});
-        this.byId.get(credit.id)?.links.push({allocation, other: debt});
+        if (debt.recordKind === 'ticket') {
+          this.byId.get(debt.id)?.shares.push(creditShare(allocation, credit));
+          this.byId.get(credit.id)?.shares.push(ticketShare(allocation, debt));
+        }
       }
     }
   }
@@ -56,15 +36,15 @@ export class NewRecords {
   }
 
   get(id: string): AnyRecord {
-    const {entry, links} = this.byId.get(id)!;
+    const {entry, shares} = this.byId.get(id)!;
     const {books, author, now} = entry.context;
     const item = books.items.get(id);
-    links.sort((a, b) => comparePositions(a.other, b.other));
+    const recordKind = entry.kind as RecordKind;
     return toRecord({
       id,
       stallId: books.stall.id,
       seq: entry.seq,
-      recordKind: entry.kind as RecordKind,
+      recordKind,
       day: entry.day,
       occurredAt: entry.occurredAt,
       createdAt: now,
@@ -75,12 +55,7 @@ export class NewRecords {
       voidReason: null,
       standingCents: item?.standingCents ?? null,
       openCents: item?.openCents ?? null,
-      links:
-        entry.kind === 'ticket'
-          ? links.map(toPaidBy)
-          : links
-              .filter(({other}) => other.recordKind === 'ticket')
-              .map(toTicketPaid),
+      links: linksOf(recordKind, shares as Shares),
     });
   }
 }
