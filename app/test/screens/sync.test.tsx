@@ -10,6 +10,7 @@ import {
 import * as Keychain from 'react-native-keychain';
 import App from '../../App';
 import {StoreProvider} from '../../src/context/StoreProvider';
+import {i18n} from '../../src/locales';
 import {vault} from '../../src/services/device/vault';
 import {usePhase, useRecords, useSave} from '../../src/store/hooks';
 import {testMarket} from '../store/support/market';
@@ -70,6 +71,25 @@ test('a keychain that stays broken leads to Sign-in, and the queue is kept', asy
   await press('Try again');
   expect(await screen.findByLabelText('Email')).toBeVisible();
   expect(phone.storedText).toContain('|queue|');
+});
+
+test('a stock keeper who is made a cashier loses the purchases at once, and gains the tab with the fresh load', async () => {
+  const stall = await market.newStall();
+  const phone = await stall.phoneOf(['stock']);
+  await phone.kill();
+  render(<App device={phone.device} />);
+  fireEvent.press(await screen.findByRole('tab', {name: 'Selling'}));
+  await screen.findByText(/Hill Farm/);
+
+  phone.link.fate = ({method}) => (method === 'GET' ? 'pass' : 'loseRequest');
+  await stall.patch(`/members/${phone.memberId}`, {roles: ['cashier']});
+  await waitFor(() => expect(screen.queryByText(/Hill Farm/)).toBeNull());
+  fireEvent.press(screen.getByRole('tab', {name: 'Home'}));
+  expect(screen.queryByRole('tab', {name: 'Cashier'})).toBeNull();
+  expect(screen.queryByText(i18n.t('common.crashed'))).toBeNull();
+
+  phone.goOnline();
+  expect(await screen.findByRole('tab', {name: 'Cashier'})).toBeVisible();
 });
 
 test('a list joins older pages to what the phone holds, and offline shows what it holds', async () => {
