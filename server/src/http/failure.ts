@@ -3,7 +3,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import {problemOf, unreadable} from './problem';
 
-type Failure = Error & {code?: string; constraint?: string; severity?: string};
+type Thrown = Error & {code?: string; constraint?: string; severity?: string};
 
 // The network's codes, then PostgreSQL's classes for a lost connection, a lack of
 // resources and a shutdown. pg's own errors have only their message.
@@ -12,13 +12,13 @@ const outOfReachCodes =
 const outOfReachMessages =
   /Connection terminated|trying to connect|not queryable|after calling end on the pool/;
 
-const isOutOfReach = ({severity, code = '', message}: Failure) =>
+const isOutOfReach = ({severity, code = '', message}: Thrown) =>
   severity === 'FATAL' ||
   outOfReachCodes.test(code) ||
   outOfReachMessages.test(message);
 
 /** An error's other fields, and what its message quotes, can hold a user's text or a secret. */
-function forLog({name, code, constraint, message, stack = ''}: Failure) {
+function forLog({name, code, constraint, message, stack = ''}: Thrown) {
   return {
     name,
     code,
@@ -33,7 +33,7 @@ export function refusalOf(thrown: unknown, log: Logger): Refusal {
   if (thrown instanceof Refusal) {
     return thrown;
   }
-  const failure = thrown as Failure;
+  const failure = thrown as Thrown;
   log.error({failure: forLog(failure)}, 'A request failed.');
   return isOutOfReach(failure)
     ? new Refusal(
