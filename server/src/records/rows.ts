@@ -20,10 +20,9 @@ export const asMoment = (column: string) =>
   `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 // Only an item with nothing standing can be void, which spares most records the look-up.
-const voidOf = (
-  value: string,
-) => `CASE WHEN coalesce(i.standing_cents, 0) = 0 THEN (
-  SELECT ${value} FROM records v WHERE stall_id = r.stall_id AND voids_id = r.id) END`;
+const voidOf = (value: string) => `
+  CASE WHEN coalesce(i.standing_cents, 0) = 0 THEN (
+    SELECT ${value} FROM records v WHERE stall_id = r.stall_id AND voids_id = r.id) END`;
 
 type StoredRow = Omit<RecordRow, 'links'> & {links: Shares | null};
 
@@ -48,31 +47,47 @@ export function selectRecords(source: string, rest: string) {
     }));
 }
 
-export function toRecord(row: RecordRow): AnyRecord {
-  const {body, standingCents, openCents, links, ...head} = row;
+/** What a ticket, receipt or write-off shows of the money that has met it since. */
+function settledPart({
+  recordKind,
+  body,
+  voided,
+  standingCents,
+  openCents,
+  links,
+}: RecordRow) {
   const {totalCents = 0, amountCents = 0} = body;
-  const {voided} = head;
-  const record = Object.assign(head, body);
-  if (head.recordKind === 'ticket') {
+  if (recordKind === 'ticket') {
     const paidCents = standingCents! - openCents!;
-    const status = ticketStatus({
-      totalCents,
-      paidCents,
-      voided,
-    });
-    Object.assign(record, {paidCents, paidBy: links ?? [], status});
-  } else if (
-    head.recordKind === 'cashEntry' ||
-    head.recordKind === 'writeOff'
-  ) {
+    const status = ticketStatus({totalCents, paidCents, voided});
+    return {paidCents, paidBy: links ?? [], status};
+  }
+  if (recordKind === 'cashEntry' || recordKind === 'writeOff') {
     const returnedCents = voided
       ? 0
       : amountCents - (standingCents ?? amountCents);
-    Object.assign(record, {allocations: links ?? [], returnedCents});
+    return {allocations: links ?? [], returnedCents};
   }
-  // The body is the ledger's own, stored as it was posted.
-  return record as unknown as AnyRecord;
+  return undefined;
 }
+
+export const toRecord = (row: RecordRow) =>
+  ({
+    id: row.id,
+    stallId: row.stallId,
+    seq: row.seq,
+    recordKind: row.recordKind,
+    day: row.day,
+    occurredAt: row.occurredAt,
+    createdAt: row.createdAt,
+    createdBy: row.createdBy,
+    approvedBy: row.approvedBy,
+    voided: row.voided,
+    voidReason: row.voidReason,
+    // The body is the ledger's own, stored as it was posted.
+    ...row.body,
+    ...settledPart(row),
+  }) satisfies RecordHead as AnyRecord;
 
 const byIds = selectRecords(
   'records',
