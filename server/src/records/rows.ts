@@ -87,7 +87,7 @@ export const toRecord = (row: RecordRow) =>
     // The body is the ledger's own, stored as it was posted.
     ...row.body,
     ...settledPart(row),
-  }) satisfies RecordHead as AnyRecord;
+  }) as AnyRecord;
 
 const byIds = selectRecords(
   'records',
