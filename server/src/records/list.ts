@@ -7,17 +7,13 @@ import {
   type Viewer,
 } from '@steelyard/ledger';
 import * as z from 'zod';
-import {statement, type Db} from '../db/sql';
+import type {Db} from '../db/sql';
 import {ownerAccountIds} from '../fundAccounts/rows';
 import {readCursor, toPage} from '../http/paging';
 import {listSql, newestFirst, type Filters} from './listSql';
 import {selectRecords, toRecord} from './rows';
 
 const cursorKey = z.tuple([field.day, field.moment, z.int()]);
-
-const matchingCustomers = statement<{id: string}>(`
-  SELECT id FROM contacts WHERE stall_id = $1 AND kind = 'customer'
-    AND (strpos(lower(name), (SELECT lower($2))) > 0 OR strpos(phone, $2) > 0)`);
 
 export async function listRecords(
   db: Db,
@@ -26,14 +22,12 @@ export async function listRecords(
   recordKind: RecordKind,
   filters: Filters,
 ): Promise<{items: AnyRecord[]; next: string | null}> {
-  const {cursor, to = 'infinity', q, limit} = filters;
+  const {cursor, to = 'infinity', limit} = filters;
   const below = readCursor(cursorKey, cursor) ?? [to, 'infinity', 0];
   const seesAll = can(viewer.roles, 'accounts.manage');
   const hiddenIds = seesAll ? [] : await ownerAccountIds(db, stallId);
-  const matches = q ? await matchingCustomers(db, stallId, q) : [];
   const {text, values} = listSql({
     ...{stallId, recordKind, filters, below},
-    matchIds: matches.map(({id}) => id),
     // So that a page is full although `recordFor` hides these entries.
     hidden:
       recordKind === 'cashEntry' && !seesAll

@@ -18,8 +18,6 @@ export interface Listing {
   filters: Filters;
   /** The day, moment and seq that the page lies below. */
   below: unknown[];
-  /** The customers whose name or phone holds the search text. */
-  matchIds: string[];
   /** Set where entries that move only these accounts are shown to their author alone. */
   hidden?: {accountIds: string[]; userId: string};
 }
@@ -82,12 +80,23 @@ function sourceOf({productId, status}: Filters, bind: Bind) {
     : 'records';
 }
 
+/** The customers whose name or phone holds the text. Digits and Chinese have no case to fold. */
+function customersMatching(q: string, bind: Bind) {
+  const text = bind(q);
+  const inName =
+    q.toLowerCase() === q.toUpperCase()
+      ? `strpos(name, ${text})`
+      : `strpos(lower(name), (SELECT lower(${text})))`;
+  return `SELECT id FROM contacts WHERE stall_id = $1 AND kind = 'customer'
+    AND (${inName} > 0 OR strpos(phone, ${text}) > 0)`;
+}
+
 export const newestFirst =
   'ORDER BY r.day DESC, r.occurred_at DESC, r.seq DESC';
 
 /** SQL for a page's records. It holds only the filters that are set, since a statement is planned without its values. */
 export function listSql(listing: Listing): {text: string; values: unknown[]} {
-  const {stallId, filters, matchIds} = listing;
+  const {stallId, filters} = listing;
   const values: unknown[] = [stallId];
   const bind: Bind = value => `$${values.push(value)}`;
   const tests = testsOf(listing, bind).join(' AND ');
@@ -104,16 +113,15 @@ export function listSql(listing: Listing): {text: string; values: unknown[]} {
     `(SELECT ${once} day, occurred_at, seq FROM ${passing(from)} AND ${test} ${newest})`;
 
   function search(q: string) {
-    const matches = `unnest(${bind(matchIds)}::uuid[]) matches (id)`;
     // A few tickets of each match show how far back the page can reach, which spares a page of each.
-    const few = Math.ceil((2 * filters.limit + 2) / (matchIds.length + 1));
+    const few = `(SELECT 1 + ${bind(2 * filters.limit)} / (count(*) + 1) FROM matches)`;
     const reach = `(
-      SELECT day FROM ${matches}, LATERAL ${keys(source, 'contact_id = matches.id', `${newestFirst} LIMIT ${bind(few)}`)} r
+      SELECT day FROM matches, LATERAL ${keys(source, 'contact_id = matches.id', `${newestFirst} LIMIT ${few}`)} r
       ORDER BY day DESC OFFSET ${bind(filters.limit)} LIMIT 1)`;
-    return `(SELECT * FROM (
+    return `(WITH matches AS MATERIALIZED (${customersMatching(q, bind)}) SELECT * FROM (
         ${keys('records', `(body ->> 'slipCode') COLLATE "C" = ${bind(q.toUpperCase())}`)}
         UNION ${keys('records', `(body -> 'number')::integer = ${bind(/^#?(\d{1,9})$/.exec(q)?.[1])}`)}
-        UNION SELECT theirs.* FROM ${matches},
+        UNION SELECT theirs.* FROM matches,
           LATERAL ${keys(source, `contact_id = matches.id AND day >= coalesce(${reach}, '-infinity')`)} theirs) r ${top})`;
   }
 
