@@ -18,7 +18,9 @@ export const reportRoutes = [
   route(endpoints.readSalesByDay, ({db, params, query}) =>
     salesByDay(db, params.stallId, query),
   ),
-  route(endpoints.reportDailySales, fromSnapshot(dailySales)),
+  route(endpoints.reportDailySales, ({db, params, query}) =>
+    dailySales(db, params.stallId, query),
+  ),
   route(endpoints.reportCashClose, fromSnapshot(cashClose)),
   route(endpoints.reportFundBalances, fromSnapshot(fundBalances)),
   route(endpoints.reportProfitAndLoss, fromSnapshot(profitAndLoss)),

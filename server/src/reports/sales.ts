@@ -5,9 +5,10 @@ import {
   type SalesByDay,
   type SalesDay,
 } from '@steelyard/ledger';
+import type {Pool} from 'pg';
 import {boundsOf, type Range} from '../books/range';
 import {totalsBetween} from '../books/totals';
-import {statement, type Db} from '../db/sql';
+import {inSnapshot, statement, type Db} from '../db/sql';
 
 // Years of days cross in half the time as one list for each column.
 const selectDays = statement<{
@@ -67,14 +68,18 @@ export async function salesByDay(
 }
 
 export async function dailySales(
-  db: Db,
+  db: Pool,
   stallId: string,
   range: Range,
 ): Promise<DailySales> {
-  const [sales, products] = await Promise.all([
-    salesByDay(db, stallId, range),
-    selectProducts(db, stallId, ...boundsOf(range)),
-  ]);
+  const bounds = boundsOf(range);
+  const [sales, products] = await inSnapshot(db, (tx, commit) =>
+    Promise.all([
+      salesByDay(tx, stallId, range),
+      selectProducts(tx, stallId, ...bounds),
+      commit(),
+    ]),
+  );
   return {
     ...sales,
     products: products.map(({qtyMilli, ...product}) => ({

@@ -24,7 +24,7 @@ type PageRequest = StatementRequest & {
 const readPage =
   (find: FindSubject) =>
   (request: PageRequest): Promise<StatementPage> =>
-    inSnapshot(request.db, async tx => {
+    inSnapshot(request.db, async (tx, commit) => {
       const {cursor, limit} = request.query;
       const subject = await find(tx, request);
       const [from, to] = boundsOf(request.query);
@@ -33,6 +33,8 @@ const readPage =
         rangeBalances(tx, subject, request.query),
         cursor ? balanceBefore(tx, subject, top) : null,
         postingsBefore(tx, subject, {top, from, limit: limit + 1}),
+        // Only the names of products are read after these, and they need no snapshot.
+        commit(),
       ]);
       const page = toPage(rows, limit, keyOf);
       let balanceCents = topCents ?? balances.closingCents;
