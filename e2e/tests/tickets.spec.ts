@@ -95,6 +95,33 @@ test('the list totals the day, and finds tickets by state, pinyin, slip code and
   await expect(owner.text('175.00')).toBeVisible();
 });
 
+test('pinyin finds tickets that lie pages back', async ({
+  stall,
+  owner,
+  server,
+}) => {
+  const {sell} = await stockCabbage(stall);
+  const daysAgo = (days: number) =>
+    new Date(+new Date(server.clock.now()) - days * 86_400_000);
+  for (const name of ['老王', '老吴']) {
+    const {id} = await stall.create('/contacts', {kind: 'customer', name});
+    await sell(6000, {customerId: id, occurredAt: daysAgo(3)});
+  }
+  for (let sold = 0; sold < 50; sold++) {
+    await sell(6000, {occurredAt: daysAgo(2)});
+  }
+  await new SalesPage(owner).open();
+  const rows = owner.row(/Ticket \d/);
+  const search = owner.screen.getByRole('searchbox');
+  await search.fill('laowang');
+  await owner.press('Search all days');
+  await expect(rows).toHaveText([/老王/]);
+
+  await search.fill('lw');
+  await owner.press('老吴');
+  await expect(rows).toHaveText([/老吴/]);
+});
+
 test("a cashier prints and receives from a ticket's page, but cannot void it", async ({
   stall,
   member,

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  Chip,
   Chips,
   Empty,
   FilterBar,
@@ -45,7 +46,7 @@ export default function SalesScreen() {
   const range = chosen ?? {from: today, to: today};
   // What is entered for the next day after the close is listed with today's.
   const to = range.to === today ? undefined : range.to;
-  const tickets = useTickets({from: range.from, to, status}, query);
+  const tickets = useTickets({from: range.from, to, status}, query.trim());
 
   const write = () => navigation.navigate('TicketEditor');
   useShortcuts({F2: write});
@@ -92,6 +93,18 @@ export default function SalesScreen() {
               onChange={setStatus}
             />
           </FilterBar>
+          {tickets.suggested.length > 0 && (
+            <FilterBar>
+              {tickets.suggested.map(({id, name}) => (
+                <Chip
+                  key={id}
+                  icon="account-search-outline"
+                  label={name}
+                  onPress={() => setQuery(name)}
+                />
+              ))}
+            </FilterBar>
+          )}
         </>
       }
       floating={
@@ -99,6 +112,7 @@ export default function SalesScreen() {
       }>
       <List
         items={tickets.items}
+        query={query}
         paging={tickets}
         keyOf={({id}) => id}
         renderItem={ticket => (

@@ -1,39 +1,51 @@
-import {newerFirst, type Ticket} from '@steelyard/ledger';
-import {useDeferredValue, useMemo} from 'react';
-import {useCurrent, useRecords} from '../../../../store/hooks';
-import {useSearch, type DayRange} from '../../../../utils';
+import {newerFirst, type Contact, type Ticket} from '@steelyard/ledger';
+import {useMemo} from 'react';
+import {useContacts, useRecords} from '../../../../store/hooks';
+import {recentFirst, useSearch, type DayRange} from '../../../../utils';
 
 export type StateFilter = Ticket['status'] | undefined;
 
-/** The server knows no pinyin, so those of the range's tickets that are at hand are searched by it here. */
+const mostSuggested = 12;
+
+const holds = ({name, phone}: Contact, q: string) =>
+  `${name}\n${phone ?? ''}`.toLowerCase().includes(q.toLowerCase());
+
+/**
+ * The server knows no pinyin, so the device works out whom it spells. One customer's
+ * tickets are asked for. Several are `suggested`, unless all the range is at hand.
+ */
 export function useTickets(
   filter: DayRange & {status: StateFilter},
-  typed: string,
+  q: string,
 ) {
-  const read = useCurrent();
-  const q = useDeferredValue(typed.trim());
-  const all = useRecords('ticket', filter).items;
-  const found = useRecords('ticket', {...filter, q: q || undefined});
-  const named = useMemo(
-    () =>
-      all.map(ticket => ({
-        ticket,
-        name: read('contacts').get(ticket.customerId ?? '')?.name ?? '',
-      })),
-    [all, read],
+  const customers = useSearch(useContacts('customer'), q);
+  const spelt = useMemo(
+    () => (q ? customers.filter(customer => !holds(customer, q)) : []),
+    [customers, q],
   );
-  const spelt = useSearch(named, q);
+  const customerId = customers.length === 1 ? spelt[0]?.id : undefined;
+  const listed = useRecords('ticket', {...filter, customerId});
+  const found = useRecords('ticket', {...filter, q: q || undefined});
+
   const items = useMemo(() => {
     if (!q) {
       return found.items;
     }
-    const both = [...found.items, ...spelt.map(({ticket}) => ticket)];
+    const speltIds = new Set<string | null>(spelt.map(({id}) => id));
+    const both = found.items.concat(
+      listed.items.filter(ticket => speltIds.has(ticket.customerId)),
+    );
     const hasNumber = ({number}: (typeof both)[number]) =>
       Number(String(number) === q);
     // "12" is also in many a phone number, so ticket 12 goes first.
     return [...new Map(both.map(each => [each.id, each])).values()].sort(
       (a, b) => hasNumber(b) - hasNumber(a) || newerFirst(a, b),
     );
-  }, [q, found.items, spelt]);
-  return {...found, items};
+  }, [q, found.items, listed.items, spelt]);
+
+  const suggested =
+    !customerId && listed.hasMore
+      ? recentFirst(spelt).slice(0, mostSuggested)
+      : [];
+  return {...(customerId ? listed : found), items, suggested};
 }
