@@ -62,6 +62,13 @@ test('an archived product or a settled truckload is on sale only while goods are
   expect([...tiles.keys()].sort()).toEqual(['a/own', 'b/T', 'c/own']);
 });
 
+test('a product that the server refused is not on sale', () => {
+  const products = new Map([['a', {id: 'a', name: 'a', sync: 'refused'}]]);
+  expect(tilesOf({products, lots: new Map(), truckloads: new Map()}).size).toBe(
+    0,
+  );
+});
+
 describe('the tiles', () => {
   const tiles = tilesFor(
     [...'abcdefghijkl'].map(id => ({...own(id), qty: id === 'a' ? '0' : '5'})),

@@ -29,6 +29,7 @@ export function tilesOf({
     const qty = lots.get(id)?.qty ?? '0';
     const done =
       product?.archived ||
+      product?.sync === 'refused' ||
       truckloads.get(truckloadId ?? '')?.status === 'settled';
     if (product && (toMilli(qty) > 0 || !done)) {
       const {name, unit} = product;

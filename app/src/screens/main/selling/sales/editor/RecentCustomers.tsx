@@ -14,7 +14,8 @@ export function useCustomersNow(): () => Contact[] {
   const read = useCurrent();
   return () =>
     [...read('contacts').values()].filter(
-      ({kind, archived}) => kind === 'customer' && !archived,
+      ({kind, archived, sync}) =>
+        kind === 'customer' && !archived && sync !== 'refused',
     );
 }
 
