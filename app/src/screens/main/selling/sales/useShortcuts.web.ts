@@ -10,7 +10,11 @@ export function useShortcuts(
       navigation.isFocused() && !document.querySelector('[aria-modal=true]');
     const onKey = (event: KeyboardEvent) => {
       const held = event.ctrlKey || event.metaKey ? 'Ctrl+' : '';
-      const act = actions[held + event.key];
+      // A letter's case depends on Caps Lock.
+      const act =
+        actions[
+          (held + event.key).replace(/\b[a-z]$/, key => key.toUpperCase())
+        ];
       if (act && !event.altKey && !event.isComposing && isInFront()) {
         event.preventDefault();
         event.stopImmediatePropagation();

@@ -35,7 +35,7 @@ export function Saved({
   const balanceCents = useContact(ticket?.customerId)?.balanceCents;
   const print = () => ticket && sheets.print(ticketSheet(ticket));
   const onNext = () => edit({type: 'done'});
-  useShortcuts({'Ctrl+p': print, 'Ctrl+Enter': onNext});
+  useShortcuts({'Ctrl+P': print, 'Ctrl+Enter': onNext});
   return (
     <View style={styles.saved}>
       {ticket && (
