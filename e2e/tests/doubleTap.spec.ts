@@ -26,6 +26,18 @@ test('a double tap types a digit twice, but leaves the saved ticket in sight', a
   await expect(sales.saved).toContainText(/Ticket 1 saved.*66\.00/);
 });
 
+test('a double tap that opens the picker picks nobody', async ({
+  stall,
+  owner,
+}) => {
+  for (let number = 0; number < 9; number++) {
+    await stall.create('/products', {name: `Leek ${number}`, unit: 'jin'});
+  }
+  await new PurchasingPage(owner).newPurchase();
+  await doubleTap(owner.row('Product:'), owner.row('Leek 5'));
+  await expect(owner.dialog).toBeVisible();
+});
+
 test('a double tap on a purchase’s Save does not reach Void', async ({
   stall,
   member,

@@ -13,7 +13,7 @@ export const ActionTiles = ({actions}: {actions: readonly IconAction[]}) => (
         key={label}
         disabled={disabled}
         style={styles.tile}
-        onPress={() => onPress()}>
+        onPress={onPress}>
         <Icon name={icon} color="accent" />
         <Text bold size="caption" tone="accent" align="center">
           {label}

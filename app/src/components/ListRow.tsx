@@ -4,6 +4,7 @@ import {View, type PressableStateCallbackType} from 'react-native';
 import {themedStyles, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useAimedPress} from './useAimedPress';
 
 export interface ListRowProps {
   title: string;
@@ -36,9 +37,10 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const press = useAimedPress(onPress);
   const pressable = onPress && {
     role: 'button' as const,
-    onPress: () => onPress(),
+    onPress: press,
     style: ({pressed}: PressableStateCallbackType) =>
       (pressed || selected) && styles.selected,
   };

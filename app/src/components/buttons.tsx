@@ -38,7 +38,7 @@ export function Button({
   grow,
 }: ButtonProps) {
   const colors = useColors();
-  const press = useAimedPress(() => onPress());
+  const press = useAimedPress(onPress);
   const tone = danger ? 'error' : 'accent';
   const ink = kind === 'solid' ? 'onPrimary' : tone;
   return (
@@ -77,7 +77,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={styles.centred}>
       <Icon name={icon} color={color} />
@@ -96,7 +96,7 @@ export function RoundButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[round, styles.centred, styles[side]]}>
       <Icon name={icon} color="onPrimary" size={28} />
     </Touchable>

@@ -68,7 +68,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={() => onPress()}>
+      onPress={onPress}>
       <View style={[styles.chip, selected && styles.chosen]}>
         {icon && <Icon name={icon} size={18} color="accent" />}
         <Text

@@ -112,8 +112,8 @@ export function Table({
                 </Text>
               ))}
             </View>
-            {notes?.map(note => (
-              <View key={note} style={styles.line}>
+            {notes?.map((note, index) => (
+              <View key={index} style={styles.line}>
                 <Text size="caption" tone="muted" style={styles.notes}>
                   {note}
                 </Text>

@@ -19,7 +19,7 @@ const mostCentsSetLarge = 9_999_999;
 
 function Tool({icon, label, onPress}: IconAction) {
   return (
-    <Touchable onPress={() => onPress()} style={styles.tool}>
+    <Touchable onPress={onPress} style={styles.tool}>
       <Icon name={icon} color="accent" />
       <Text size="caption" tone="accent">
         {label}
