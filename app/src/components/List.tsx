@@ -1,7 +1,8 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {radius, size, space, themedStyles} from '../theme';
 import {Failed, Loading} from './states';
+import {useSearchedRows} from './useSearchedRows';
 
 /** What the store's `usePages` and `useRecords` give. */
 export interface Paging {
@@ -17,6 +18,8 @@ interface Props<Item> {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement | null;
   keyOf: (item: Item) => string;
+  /** What the items were searched by. A search refills the rows, so they may keep no state. */
+  query?: string;
   paging?: Paging;
   header?: ReactNode;
   footer?: ReactNode;
@@ -49,7 +52,7 @@ export function ListCell({
 /** How every virtualised list scrolls and is spaced; the bottom stays clear of a round button. */
 export const listSettings = {
   initialNumToRender: 12,
-  windowSize: 5,
+  windowSize: 3,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: {
     width: '100%',
@@ -60,26 +63,43 @@ export const listSettings = {
   },
 } as const;
 
+/** A ref for a list that goes back to its top, where the best matches are, when the search changes. */
+export function useTopOnSearch<Item>(query: string | undefined) {
+  const list = useRef<FlatList<Item>>(null);
+  const searched = useRef(query);
+  useEffect(() => {
+    if (searched.current !== query) {
+      searched.current = query;
+      list.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [query]);
+  return list;
+}
+
 export function List<Item>({
   items,
   renderItem,
   keyOf,
+  query,
   paging = {},
   header,
   footer,
   empty,
 }: Props<Item>) {
   const styles = useStyles();
+  const list = useTopOnSearch<Item>(query);
+  const {rows, rowKeyOf} = useSearchedRows({items, query, keyOf});
   const {loading, error, refresh, hasMore, loadMore, loadingMore} = paging;
   const waiting = loadingMore || (loading && items.length === 0);
   return (
     <FlatList
       {...listSettings}
       tabIndex={0}
-      data={items}
-      keyExtractor={keyOf}
+      ref={list}
+      data={rows}
+      keyExtractor={rowKeyOf}
       renderItem={({item, index}) => (
-        <ListCell index={index} count={items.length}>
+        <ListCell index={index} count={rows.length}>
           {renderItem(item, index)}
         </ListCell>
       )}

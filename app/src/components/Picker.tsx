@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   FlatList,
@@ -12,9 +12,10 @@ import {recentFirst, useSearch, type Searchable} from '../utils/search';
 import {Divider} from './Card';
 import {Dialog} from './Dialog';
 import {SearchBox} from './Input';
-import {listSettings} from './List';
+import {listSettings, useTopOnSearch} from './List';
 import {ListRow, type ListRowProps} from './ListRow';
 import {Text} from './Text';
+import {useSearchedRows} from './useSearchedRows';
 
 export interface Pickable extends Searchable {
   id: string;
@@ -41,6 +42,34 @@ interface Props<Item> extends PickerChoices<Item> {
 
 const keySteps: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
 
+const keyOf = (item: Pickable | null) => item?.id ?? 'none';
+
+interface RowProps<Item> extends Omit<PickerChoices<Item>, 'items' | 'add'> {
+  item: Item | null;
+  selected: boolean;
+  onPick: (item: Item | null) => void;
+}
+
+function ChoiceRow<Item extends Pickable>({
+  item,
+  describe,
+  noneLabel,
+  selected,
+  onPick,
+}: RowProps<Item>) {
+  return (
+    <ListRow
+      title={item?.name ?? noneLabel ?? ''}
+      subtitle={item?.phone}
+      {...(item && describe?.(item))}
+      selected={selected}
+      onPress={() => onPick(item)}
+    />
+  );
+}
+
+const PickerRow = memo(ChoiceRow) as typeof ChoiceRow;
+
 /** Finds one of many by name, phone or pinyin. Arrows move through the rows, and Enter picks. */
 export function Picker<Item extends Pickable>({
   title,
@@ -53,19 +82,23 @@ export function Picker<Item extends Pickable>({
   onClose,
 }: Props<Item>) {
   const {t} = useTranslation();
-  const list = useRef<FlatList<Item | null>>(null);
   const [query, setQuery] = useState('');
+  const list = useTopOnSearch<Item | null>(query);
   const [cursor, setCursor] = useState(0);
   const found = useSearch(
     useMemo(() => recentFirst(items), [items]),
     query,
   );
   const rows = noneLabel && !query ? [null, ...found] : found;
+  const drawn = useSearchedRows({items: rows, query, keyOf});
 
-  const pick = (item: Item | null) => {
-    onClose();
-    onPick(item);
-  };
+  const pick = useCallback(
+    (item: Item | null) => {
+      onClose();
+      onPick(item);
+    },
+    [onClose, onPick],
+  );
   const addTyped = () => {
     if (add) {
       onClose();
@@ -78,7 +111,7 @@ export function Picker<Item extends Pickable>({
   };
   const moveCursor = (event: TextInputKeyPressEvent) => {
     const index = cursor + (keySteps[event.nativeEvent.key] ?? 0);
-    if (index !== cursor && index in rows) {
+    if (index !== cursor && index in drawn.rows) {
       event.preventDefault();
       setCursor(index);
       list.current?.scrollToIndex({index, viewPosition: 0.5, animated: false});
@@ -99,7 +132,6 @@ export function Picker<Item extends Pickable>({
           onChange={typed => {
             setQuery(typed);
             setCursor(0);
-            list.current?.scrollToOffset({offset: 0, animated: false});
           }}
           autoFocus={typeAtOnce}
           submitBehavior="submit"
@@ -111,22 +143,19 @@ export function Picker<Item extends Pickable>({
         {...listSettings}
         contentContainerStyle={null}
         ref={list}
-        data={rows}
+        data={drawn.rows}
         initialNumToRender={8}
         windowSize={2}
-        // By place, so that a keystroke refills the rows that are there and mounts none.
-        keyExtractor={(_, index) => String(index)}
+        keyExtractor={drawn.rowKeyOf}
         ItemSeparatorComponent={Divider}
         onScrollToIndexFailed={({index, averageItemLength}) =>
           list.current?.scrollToOffset({offset: index * averageItemLength})
         }
         renderItem={({item, index}) => (
-          <ListRow
-            title={item?.name ?? noneLabel ?? ''}
-            subtitle={item?.phone}
-            {...(item && describe?.(item))}
+          <PickerRow
+            {...{item, describe, noneLabel}}
             selected={hasKeyboard && index === cursor}
-            onPress={() => pick(item)}
+            onPick={pick}
           />
         )}
         ListEmptyComponent={

@@ -30,4 +30,5 @@ export * from './Text';
 export * from './ToggleRow';
 export * from './TotalCard';
 export * from './Touchable';
+export * from './useSearchedRows';
 export * from './useShortList';

@@ -5,4 +5,5 @@ export * from './platform';
 export * from './quantityText';
 export * from './search';
 export * from './typedTime';
+export * from './useAfterPaint';
 export * from './useTask';

@@ -63,6 +63,15 @@ function spells(
   return false;
 }
 
+function startOf(query: string, name: string, spell: Speller): number {
+  for (let start = 0; start < name.length; start++) {
+    if (spells(query, name, start, spell)) {
+      return start;
+    }
+  }
+  return -1;
+}
+
 /** Text without what people vary in typing it: case, width, spaces and hyphens. */
 export const plain = (text: string) =>
   text.normalize('NFKC').toLowerCase().replace(/[\s-]/g, '');
@@ -116,15 +125,12 @@ export function search<Item extends Searchable>(
   if (!query) {
     return items;
   }
+  const initial = query.charAt(0);
   const beginning: Item[] = [];
   const within: Item[] = [];
   for (const item of items) {
     const {name, phone, initials} = indexed(item, spell);
-    const at = initials.includes(query.charAt(0))
-      ? name
-          .split('')
-          .findIndex((_, start) => spells(query, name, start, spell))
-      : -1;
+    const at = initials.includes(initial) ? startOf(query, name, spell) : -1;
     if (at === 0) {
       beginning.push(item);
     } else if (at > 0 || phone.includes(query)) {

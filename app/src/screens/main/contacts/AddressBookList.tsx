@@ -116,6 +116,7 @@ export function AddressBookList({kind, entries}: Props) {
       }>
       <List
         items={found}
+        query={query}
         keyOf={entry => entry.id}
         renderItem={row}
         empty={

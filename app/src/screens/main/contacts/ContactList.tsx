@@ -113,7 +113,12 @@ export const ContactList = memo(({kind, search}: Props) => {
     <Screen
       scroll={false}
       floating={add && <RoundButton {...add} label={t('common.add')} />}>
-      <ContactRows contacts={shown} header={header} empty={empty} />
+      <ContactRows
+        contacts={shown}
+        query={name}
+        header={header}
+        empty={empty}
+      />
     </Screen>
   );
 });

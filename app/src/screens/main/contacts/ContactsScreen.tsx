@@ -1,5 +1,5 @@
 import {contactKinds} from '@steelyard/ledger';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen, SearchBox, Segments} from '../../../components';
 import type {RouteProps} from '../../../navigation';
@@ -15,8 +15,7 @@ export default function ContactsScreen({
 }: RouteProps<'Contacts'>) {
   const {t} = useTranslation();
   const can = useCan();
-  const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed);
+  const [search, setSearch] = useState('');
   const allowed = segments.filter(
     name => name !== 'staff' || can('stall.manage'),
   );
@@ -31,7 +30,7 @@ export default function ContactsScreen({
         }))}
         value={shown}
         onChange={segment => {
-          setTyped('');
+          setSearch('');
           navigation.setParams({segment});
         }}
       />
@@ -43,8 +42,8 @@ export default function ContactsScreen({
             placeholder={t(
               shown === 'staff' ? 'common.searchNameHint' : 'common.searchHint',
             )}
-            value={typed}
-            onChange={setTyped}
+            value={search}
+            onChange={setSearch}
           />
         }>
         {shown === 'staff' ? (

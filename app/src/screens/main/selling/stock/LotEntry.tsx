@@ -39,6 +39,8 @@ export function LotEntry<Values extends WithQuantities, Checked>({
       </View>
       <View style={styles.field}>
         <QuantityField
+          // A search gives the row another lot.
+          key={lot.id}
           labelHidden
           form={form}
           name={`quantities.${lot.id}` as FieldPath<Values>}

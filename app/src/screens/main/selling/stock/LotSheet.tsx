@@ -1,11 +1,5 @@
 import {field} from '@steelyard/ledger';
-import {
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useFormState, useWatch, type FieldPath} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -87,7 +81,7 @@ export function LotSheet<
       () => (only ? lots.filter(({id}) => only.has(id)) : lots),
       [lots, only],
     ),
-    useDeferredValue(query),
+    query,
   );
   const count = filledIds.length;
   const fault =
@@ -131,6 +125,7 @@ export function LotSheet<
       }>
       <List
         items={shown}
+        query={query}
         keyOf={({id}) => id}
         renderItem={renderLot}
         // Put away while searching, so that the matches stand above a phone's keyboard.

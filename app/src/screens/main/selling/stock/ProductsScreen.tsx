@@ -1,5 +1,5 @@
 import {formatCents, type Local, type Product} from '@steelyard/ledger';
-import {memo, useDeferredValue, useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Badge,
@@ -41,7 +41,7 @@ export default function ProductsScreen() {
   const products = useProductsByName();
   const [typed, setTyped] = useState('');
   const [archived, setArchived] = useState(false);
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const found = useSearch(products, query);
   // A search finds archived products too, so that none is added a second time.
   const shown = useMemo(
@@ -91,6 +91,7 @@ export default function ProductsScreen() {
       floating={<RoundButton {...add} />}>
       <List
         items={shown}
+        query={query}
         keyOf={({id}) => id}
         renderItem={product => <ProductRow product={product} />}
         empty={

@@ -1,4 +1,4 @@
-import {memo, useDeferredValue, useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Badge,
@@ -81,7 +81,7 @@ export function StockList(screen: Pick<ScreenProps, 'title' | 'footer'>) {
   const lots = useLotRows();
   const shown = useSearch(
     useMemo(() => onHand(lots).filter(filters[filter]), [lots, filter]),
-    useDeferredValue(query),
+    query,
   );
   const number = lots.filter(isBelowZero).length;
   const options = [
@@ -128,6 +128,7 @@ export function StockList(screen: Pick<ScreenProps, 'title' | 'footer'>) {
       }>
       <List
         items={shown}
+        query={query}
         keyOf={({id}) => id}
         renderItem={lot => <StockRow {...lot} />}
         empty={

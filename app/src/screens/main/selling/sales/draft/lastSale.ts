@@ -1,6 +1,17 @@
-import type {LocalRecord, LotRef} from '@steelyard/ledger';
+import {
+  newerFirst,
+  type LocalRecord,
+  type LotRef,
+  type StallRows,
+} from '@steelyard/ledger';
 
 type Ticket = LocalRecord<'ticket'>;
+
+/** The tickets on the device, newest first. */
+export const heldTickets = (records: StallRows['records']): Ticket[] =>
+  [...records.values()]
+    .filter(record => record.recordKind === 'ticket')
+    .sort(newerFirst);
 
 export const stands = (ticket: Ticket): boolean =>
   !ticket.voided && ticket.sync !== 'refused';

@@ -110,9 +110,9 @@ export const Goods = memo(
         </View>
         {widthPx > 0 && (
           <TileGrid
-            {...{tiles, widthPx, onTicket, footer}}
+            {...{tiles, query, widthPx, onTicket, footer}}
             cursor={hasKeyboard ? cursor : undefined}
-            page={draftId + query}
+            draftId={draftId}
             onPick={pick}
           />
         )}

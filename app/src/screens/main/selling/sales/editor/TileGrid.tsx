@@ -2,12 +2,14 @@ import type {LotRef} from '@steelyard/ledger';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {useSearchedRows} from '../../../../../components';
 import {space} from '../../../../../theme';
 import type {Tile} from '../draft/tiles';
 import {LotTile} from './LotTile';
 
 const gapPx = 6;
 const tileHeightPx = 80;
+const rowsInSight = 5;
 
 export function useColumns(widthPx: number): number {
   const leastPx = (widthPx < 500 ? 108 : 150) * useWindowDimensions().fontScale;
@@ -20,8 +22,9 @@ interface Props {
   /** The keys of the lots on the ticket, joined. */
   onTicket: string;
   cursor: number | undefined;
-  /** The grid goes back to its top when this changes. */
-  page: string;
+  /** The grid goes back to its top when either of these changes. */
+  draftId: string;
+  query: string;
   footer: ReactElement;
   onPick: (lot: LotRef) => void;
 }
@@ -31,7 +34,8 @@ export function TileGrid({
   widthPx,
   onTicket,
   cursor,
-  page,
+  draftId,
+  query,
   footer,
   onPick,
 }: Props) {
@@ -41,11 +45,17 @@ export function TileGrid({
   const width = (widthPx - 2 * space.md + gapPx) / columns - gapPx;
   const height = Math.ceil(tileHeightPx * useWindowDimensions().fontScale);
   const rowPx = height + gapPx;
+  const {rows} = useSearchedRows({
+    items: tiles,
+    query,
+    keyOf: ({id}) => id,
+    inSight: rowsInSight * columns,
+  });
 
   const offset = Math.max(0, Math.floor((cursor ?? 0) / columns) - 2) * rowPx;
   useEffect(() => {
     list.current?.scrollToOffset({offset, animated: false});
-  }, [offset, page]);
+  }, [offset, draftId, query]);
 
   return (
     <FlatList
@@ -54,7 +64,7 @@ export function TileGrid({
       role="group"
       aria-label={t('sales.goods')}
       tabIndex={0}
-      data={tiles}
+      data={rows}
       numColumns={columns}
       // By place, so that a search refills the tiles that are there and mounts none.
       keyExtractor={(_, index) => String(index)}

@@ -1,10 +1,10 @@
-import {newerFirst, type LotRef} from '@steelyard/ledger';
+import type {LotRef} from '@steelyard/ledger';
 import {useLayoutEffect, useMemo, useRef, type Dispatch} from 'react';
 import {useCurrent, useToday} from '../../../../../store/hooks';
 import {hasKeyboard} from '../../../../../utils';
 import {newLine, typedCents} from '../draft/draft';
 import type {Edit, Editing} from '../draft/editing';
-import {lastSale} from '../draft/lastSale';
+import {heldTickets, lastSale} from '../draft/lastSale';
 
 /** Choosing goods and a customer. These keep their identity, so that a digit redraws neither list. */
 export function useChoices(editing: Editing, edit: Dispatch<Edit>) {
@@ -16,15 +16,10 @@ export function useChoices(editing: Editing, edit: Dispatch<Edit>) {
   });
 
   return useMemo(() => {
-    const heldTickets = () =>
-      [...read('records').values()]
-        .filter(record => record.recordKind === 'ticket')
-        .sort(newerFirst);
-
     function lineFor(
       lot: LotRef,
       customerId: string | null,
-      tickets = heldTickets(),
+      tickets = heldTickets(read('records')),
     ) {
       const {
         priceCents = read('products').get(lot.productId)?.defaultPriceCents,
@@ -41,7 +36,7 @@ export function useChoices(editing: Editing, edit: Dispatch<Edit>) {
 
       pickCustomer(customerId: string | null) {
         const {lines} = latest.current.draft;
-        const tickets = heldTickets();
+        const tickets = heldTickets(read('records'));
         const prices = lines.map(line =>
           line.priceTyped
             ? line.price

@@ -1,4 +1,5 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
+import {useAfterPaint} from '../../../../../utils';
 
 /**
  * An order that is worked out once for each occasion, such as a ticket, so that another
@@ -8,7 +9,7 @@ export function useHeldStill<Order>(
   occasion: string | number,
   workOut: (earlier?: Order) => Order,
 ): Order {
-  const turn = useDeferredValue(occasion);
+  const turn = useAfterPaint(occasion);
   const [held, setHeld] = useState(() => ({turn, order: workOut()}));
   if (held.turn !== turn) {
     setHeld({turn, order: workOut(held.order)});

@@ -1,14 +1,16 @@
 import {useMemo} from 'react';
 import {useLanguage} from '../../../../../locales';
-import {useHeldRecords, useLookup} from '../../../../../store/hooks';
+import {useCurrent, useLookup} from '../../../../../store/hooks';
+import {useAfterPaint} from '../../../../../utils';
+import {heldTickets} from '../draft/lastSale';
 import {arrange, tilesOf, type Tile} from '../draft/tiles';
 import {useHeldStill} from './useHeldStill';
 
 export function useTiles(draftId: string): Tile[] {
   const products = useLookup('products');
-  const lots = useLookup('lots');
+  const lots = useAfterPaint(useLookup('lots'));
   const truckloads = useLookup('truckloads');
-  const tickets = useHeldRecords('ticket');
+  const read = useCurrent();
   const language = useLanguage();
   const tiles = useMemo(
     () => tilesOf({products, lots, truckloads}),
@@ -16,7 +18,12 @@ export function useTiles(draftId: string): Tile[] {
   );
 
   const order = useHeldStill<string[]>(draftId, earlier =>
-    arrange(tiles, tickets, new Intl.Collator(language).compare, earlier),
+    arrange(
+      tiles,
+      heldTickets(read('records')),
+      new Intl.Collator(language).compare,
+      earlier,
+    ),
   );
 
   return useMemo(
