@@ -40,7 +40,11 @@ export function Saved({
     <View style={styles.saved}>
       {ticket && (
         <View role="status" aria-live="polite" style={styles.summary}>
-          <Icon name="check-circle" color="success" size={32} />
+          {ticket.sync === 'refused' ? (
+            <Icon name="alert-circle" color="error" size={32} />
+          ) : (
+            <Icon name="check-circle" color="success" size={32} />
+          )}
           <View style={styles.words}>
             <Text bold>
               {t('sales.saved', {ticket: ticketName(ticket, t)})}
