@@ -31,7 +31,11 @@ test('a double tap that opens the picker picks nobody', async ({
   owner,
 }) => {
   for (let number = 0; number < 9; number++) {
-    await stall.create('/products', {name: `Leek ${number}`, unit: 'jin'});
+    await stall.create('/products', {
+      name: `Leek ${number}`,
+      unit: 'jin',
+      defaultPriceCents: 100,
+    });
   }
   await new PurchasingPage(owner).newPurchase();
   await doubleTap(owner.row('Product:'), owner.row('Leek 5'));
