@@ -1,21 +1,14 @@
+import assert from 'node:assert';
 import {expect, type Request} from '@playwright/test';
-import type {Sample, StandIn} from '@steelyard/dev';
-import type {Language} from '@steelyard/ledger';
 import * as en from '../../app/src/locales/en';
 import * as zh from '../../app/src/locales/zh';
 import type {App} from '../pages/App';
 import {SignInPage} from '../pages/SignInPage';
+import {addressesIn} from './addresses';
+import {take, type Tour} from './steps';
+import {afterTheClose, dialogWalks, type Walk} from './walks';
 
 const patiently = expect.configure({timeout: 60_000});
-
-interface Tour {
-  /** A device that has not opened the app yet. */
-  app: App;
-  server: StandIn;
-  sample: Sample;
-  language: Language;
-  addresses: Record<string, string>;
-}
 
 /** Gives a wait that ends once the screen has all that it asked for. */
 function watchLoading({page}: App) {
@@ -57,69 +50,108 @@ const goTo = ({page}: App, address: string) =>
     window.dispatchEvent(new PopStateEvent('popstate'));
   }, address);
 
-/** Leaves the editor on the last of three lines for a regular. */
-async function beginTicket({app, language}: Tour) {
-  const {sales, common} = {en, zh}[language];
-  const buttons = (group: string, name?: string) =>
-    app.screen
-      .getByRole('group', {name: group, exact: true})
-      .getByRole('button', {name, exact: true});
-  await buttons(sales.recent).first().click();
-  for (const [index, qty] of ['12', '8', '35'].entries()) {
-    if (index > 0) {
-      await buttons(sales.keypad, common.done).click();
-    }
-    await buttons(sales.goods).nth(index).click();
-    for (const digit of qty) {
-      await buttons(sales.keypad, digit).click();
-    }
-  }
-}
-
-/** Signs the owner in and goes to each wanted screen, giving its name once it has loaded. */
-export async function* tourOf(tour: Tour, wanted = /./) {
-  const {app, server, sample, language, addresses} = tour;
+/** The screens before the tabs, on the owner's way in. */
+async function* signingIn({app, server, sample, language}: Tour) {
   const words = {en, zh}[language];
-  const loaded = watchLoading(app);
   const signIn = new SignInPage(app, server);
-  async function* stopAt(name: string) {
-    if (wanted.test(name)) {
-      await loaded();
-      yield name;
-    }
-  }
-
   await openWithNoServer(app, server.url);
   await app.press(words.server.choose);
   const addressField = app.page.getByRole('textbox', {
     name: words.server.address,
   });
   await addressField.waitFor();
-  yield* stopAt('Server');
+  yield 'Server';
   await addressField.fill(server.url);
   await app.page.getByRole('button', {name: words.server.connect}).click();
   await app.field(words.auth.email).waitFor();
-  yield* stopAt('SignIn');
+  yield 'SignIn';
+  await app.press(words.auth.usePassword);
+  yield 'SignIn-password';
+  await app.press(words.auth.useCode);
   const code = await signIn.askForCode(sample.staff.owner.user.email);
-  yield* stopAt('SignIn-code');
+  yield 'SignIn-code';
   await signIn.codeBoxes.fill(code);
-  const stall = app.screen.getByText(sample.stall.name, {exact: true});
-  await stall.waitFor();
-  yield* stopAt('StallPicker');
-  await stall.click();
-  await app.tabs.first().waitFor();
+  await signIn.stall(sample.stall.name).waitFor();
+  yield 'StallPicker';
+  await signIn.openStall(sample.stall.name);
+}
 
-  for (const [name, address] of Object.entries(addresses)) {
+/**
+ * Goes to each wanted screen and stop, and gives its name and device once it has loaded.
+ * `newDevice` gives one that has not opened the app yet.
+ */
+export async function* tourOf(
+  stall: Omit<Tour, 'app'>,
+  newDevice: () => Promise<App>,
+  wanted = /./,
+) {
+  const {server, sample, language} = stall;
+  const words = {en, zh}[language];
+  const addresses = await addressesIn(sample);
+  let app = await newDevice();
+  let loaded = watchLoading(app);
+
+  async function* stopAt(name: string) {
     if (wanted.test(name)) {
-      await goTo(app, address);
-      yield* stopAt(name);
+      await loaded();
+      yield {name, app};
     }
   }
 
-  // Last, since the unfinished ticket would show on other screens.
-  if (wanted.test('TicketEditor-keypad')) {
-    await goTo(app, '/selling/ticket-editor');
-    await beginTicket(tour);
-    yield* stopAt('TicketEditor-keypad');
+  async function open(screen: string) {
+    assert(addresses[screen], `No screen is named ${screen}.`);
+    await goTo(app, addresses[screen]);
+    await loaded();
+    // A form that the last walk left half filled asks first, and rolls the address back.
+    if (await app.dialog.isVisible()) {
+      await app.page.goto(addresses[screen]);
+      await app.screen.waitFor();
+      await loaded();
+    }
+  }
+
+  async function* follow([screen, stops]: Walk) {
+    await open(screen);
+    for (const [stop, steps] of Object.entries(stops)) {
+      for (const step of steps) {
+        await take(step, {...stall, app});
+      }
+      await loaded();
+      yield* stopAt(`${screen}-${stop}`);
+      if (await app.dialog.isVisible()) {
+        await app.press(words.common.close);
+      }
+    }
+  }
+
+  for await (const name of signingIn({...stall, app})) {
+    yield* stopAt(name);
+  }
+  for (const screen of Object.keys(addresses)) {
+    if (wanted.test(screen)) {
+      await open(screen);
+      yield* stopAt(screen);
+    }
+  }
+
+  const isWanted = ([screen, stops]: Walk) =>
+    Object.keys(stops).some(stop => wanted.test(`${screen}-${stop}`));
+  for (const walk of dialogWalks(words, sample).filter(isWanted)) {
+    yield* follow(walk);
+  }
+
+  // Each of these needs what those before it wrote.
+  const {owner, clerk} = afterTheClose(words);
+  if ([...owner, ...clerk].some(isWanted)) {
+    for (const walk of owner) {
+      yield* follow(walk);
+    }
+    app = await newDevice();
+    loaded = watchLoading(app);
+    const {email} = sample.staff.sales.user;
+    await new SignInPage(app, server).enter(email, sample.stall.name);
+    for (const walk of clerk) {
+      yield* follow(walk);
+    }
   }
 }

@@ -15,6 +15,7 @@ export class App {
   readonly front: Locator;
   readonly tabs: Locator;
   readonly toast: Locator;
+  readonly printed: Locator;
 
   constructor(readonly page: Page) {
     this.dialog = page.getByRole('dialog').last();
@@ -22,6 +23,7 @@ export class App {
     this.front = this.screen.or(page.getByRole('dialog')).last();
     this.tabs = page.getByRole('navigation').getByRole('tab');
     this.toast = page.getByRole('status').last();
+    this.printed = page.locator('#printed-sheet');
   }
 
   button(name: Name): Locator {
@@ -35,6 +37,13 @@ export class App {
 
   field(label: Name): Locator {
     return this.front.getByRole('textbox', {name: label, exact: true});
+  }
+
+  /** A switch or a checkbox, by any part of its text. */
+  toggle(name: Name): Locator {
+    return this.front
+      .getByRole('switch', {name})
+      .or(this.front.getByRole('checkbox', {name}));
   }
 
   /** Visible text; screens further back in the stack are still in the page. */
@@ -76,6 +85,13 @@ export class App {
     return download;
   }
 
+  /** The print dialog can't be driven. Without it a sheet stays in the page, as `printed`. */
+  async holdPrinting(): Promise<void> {
+    await this.page.evaluate(() => {
+      window.print = () => {};
+    });
+  }
+
   async back(): Promise<void> {
     await this.press(back);
   }
@@ -95,14 +111,18 @@ export class App {
   }
 
   /** Opens a picker field, searches, and takes the first match. */
-  async pick(label: string, name: string): Promise<void> {
-    await this.row(`${label}:`).click();
+  async pick(label: string, name: string, within = this.front): Promise<void> {
+    await within.getByRole('button', {name: `${label}:`}).click();
     await this.dialog.getByRole('searchbox').fill(name);
     await this.row(name).first().click();
   }
 
   async expectAccessible(): Promise<void> {
-    const {violations} = await new AxeBuilder({page: this.page}).analyze();
+    const {violations} = await new AxeBuilder({page: this.page})
+      // The app has no frames, for whose sake axe would open a second page each time.
+      .setLegacyMode()
+      .options({resultTypes: ['violations']})
+      .analyze();
     const serious = violations
       .filter(({impact}) => impact === 'serious' || impact === 'critical')
       .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));

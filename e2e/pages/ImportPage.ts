@@ -15,7 +15,7 @@ export class ImportPage {
   async choose(file: File): Promise<void> {
     const [chooser] = await Promise.all([
       this.app.page.waitForEvent('filechooser'),
-      this.app.press(/^(Choose a file|Another file)$/),
+      this.app.press(/^(Choose a file|Another file|选择文件)$/),
     ]);
     await chooser.setFiles(file);
   }

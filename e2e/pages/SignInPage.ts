@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import type {Locator} from '@playwright/test';
 import type {StandIn} from '@steelyard/dev';
 import type {App} from './App';
 
@@ -31,12 +32,20 @@ export class SignInPage {
     await this.codeBoxes.fill(await this.askForCode(email));
   }
 
+  stall(name: string): Locator {
+    return this.app.screen.getByText(name, {exact: true});
+  }
+
+  async openStall(name: string): Promise<void> {
+    await this.stall(name).click();
+    await this.app.tabs.first().waitFor();
+  }
+
   /** From a new browser to a stall's Home. */
   async enter(email: string, stallName: string): Promise<void> {
     await this.app.page.goto(this.server.url);
     await this.signIn(email);
-    await this.app.screen.getByText(stallName, {exact: true}).click();
-    await this.app.tabs.first().waitFor();
+    await this.openStall(stallName);
   }
 
   async createStall(name: string, city: string): Promise<void> {

@@ -14,6 +14,8 @@ interface Fixtures {
   stall: TestStall;
   /** The app in `page`, with the owner signed in to `stall`. */
   owner: App;
+  /** Another device, which has not opened the app yet. */
+  newDevice: () => Promise<App>;
   /** Signs someone in to `stall` on another device. */
   deviceOf: (person: SignedIn) => Promise<App>;
   /** Hires someone with these roles, and signs them in on their own device. */
@@ -69,18 +71,22 @@ export const test = base.extend<Fixtures, {server: StandIn}>({
     await new SignInPage(app, server).enter(stall.owner.user.email, stall.name);
     await provide(app);
   },
-  deviceOf: async ({browser, server, stall, pageFaults}, provide) => {
+  newDevice: async ({browser, server, pageFaults}, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async ({user}) => {
+    await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
       await prepare(context, server, pageFaults);
-      const app = new App(await context.newPage());
-      await new SignInPage(app, server).enter(user.email, stall.name);
-      return app;
+      return new App(await context.newPage());
     });
     await Promise.all(contexts.map(context => context.close()));
   },
+  deviceOf: ({newDevice, server, stall}, provide) =>
+    provide(async ({user}) => {
+      const app = await newDevice();
+      await new SignInPage(app, server).enter(user.email, stall.name);
+      return app;
+    }),
   member: ({stall, deviceOf}, provide) =>
     provide(async (...roles) => deviceOf(await stall.hire(...roles))),
 });

@@ -1,11 +1,17 @@
 import {chromium} from '@playwright/test';
-import {seedSample, startStandIn, type StandIn} from '@steelyard/dev';
+import {
+  seedSample,
+  startStandIn,
+  type Sample,
+  type SampleOptions,
+  type StandIn,
+} from '@steelyard/dev';
 import type {Language, Role} from '@steelyard/ledger';
 import {App} from '../pages/App';
 import {SignInPage} from '../pages/SignInPage';
 import {launchOptions, webDir, windowOf} from './browser';
 
-export interface View {
+interface View {
   width?: number;
   language?: Language;
   dark?: boolean;
@@ -17,14 +23,14 @@ interface Visit {
   device: (view?: View) => Promise<App>;
   /** A new device, signed in to the sample stall and showing Home. */
   open: (view?: View) => Promise<App>;
-  sample: Awaited<ReturnType<typeof seedSample>>;
+  sample: Sample;
   server: StandIn;
 }
 
 /** Serves the built app with the sample stall, for a script to drive and photograph. */
 export async function withSample(
   visit: (given: Visit) => Promise<void>,
-  size?: Parameters<typeof seedSample>[1],
+  size?: SampleOptions,
 ): Promise<void> {
   const [server, browser] = await Promise.all([
     startStandIn({webDir}),
@@ -50,10 +56,12 @@ export async function withSample(
       });
       context.setDefaultTimeout(60_000);
       context.on('weberror', thrown => console.error(thrown.error()));
-      context.on(
-        'console',
-        line => line.type() === 'error' && console.error(line.text()),
-      );
+      context.on('console', line => {
+        // The browser logs each call that is refused or finds no signal, which is no fault of the app.
+        if (line.type() === 'error' && !line.location().url.includes('/api/')) {
+          console.error(line.text());
+        }
+      });
       return new App(await context.newPage());
     };
     const open = async ({role = 'owner', ...view}: View = {}) => {
