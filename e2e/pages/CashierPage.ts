@@ -81,11 +81,4 @@ export class CashierPage {
   account(name: string): Locator {
     return this.app.row(RegExp(`^${name} [^→]*$`));
   }
-
-  toggle(name: string | RegExp): Locator {
-    const {front} = this.app;
-    return front
-      .getByRole('switch', {name})
-      .or(front.getByRole('checkbox', {name}));
-  }
 }

@@ -44,9 +44,7 @@ export class PurchasingPage {
     number: number,
     {product, qty, weighing, cost}: PurchaseLine,
   ): Promise<void> {
-    await this.line(number).getByRole('button', {name: 'Product:'}).click();
-    await this.app.dialog.getByRole('searchbox').fill(product);
-    await this.app.row(product).first().click();
+    await this.app.pick('Product', product, this.line(number));
     if (weighing) {
       await this.line(number).getByRole('checkbox', {name: 'Weigh'}).click();
       await this.field(number, 'Packages').fill(weighing.packages);

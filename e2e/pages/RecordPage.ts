@@ -1,7 +1,7 @@
 import {expect, type Locator} from '@playwright/test';
 import type {App} from './App';
 
-/** What the pages of all records and of a truckload share. */
+/** What the pages of all records share. Truckloads, statements and reports show their facts the same way. */
 export class RecordPage {
   constructor(private readonly app: App) {}
 

@@ -3,17 +3,10 @@ import type {App} from './App';
 
 /** The Settlement segment, and the page that a close leads to. */
 export class SettlementPage {
-  readonly printed: Locator;
-
-  constructor(private readonly app: App) {
-    this.printed = app.page.locator('#printed-sheet');
-  }
+  constructor(private readonly app: App) {}
 
   async open(): Promise<void> {
-    // The print dialog can't be driven. Without it the sheet stays in the page, to be read.
-    await this.app.page.evaluate(() => {
-      window.print = () => {};
-    });
+    await this.app.holdPrinting();
     await this.app.openTab('Cashier', 'Settlement');
   }
 

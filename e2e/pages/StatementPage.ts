@@ -13,15 +13,6 @@ export class StatementPage {
     this.lines = app.row(/[+-][\d,]+\.\d\d/);
   }
 
-  /** A label with the figure beside it. */
-  fact(label: string): Locator {
-    return this.app.screen
-      .getByText(label, {exact: true})
-      .filter({visible: true})
-      .first()
-      .locator('..');
-  }
-
   async showDays(quickRange: string): Promise<void> {
     await this.app.press(/^(All days|Today|Yesterday|.* – .*)$/);
     await this.app.press(quickRange);

@@ -54,6 +54,15 @@ export class TestStall {
       .id;
   }
 
+  /** What the server's books show for a contact or a fund account. */
+  async balanceOf(
+    list: 'contacts' | 'fund-accounts',
+    id: string,
+  ): Promise<number> {
+    return (await this.read<{balanceCents: number}>(`/${list}/${id}`))
+      .balanceCents;
+  }
+
   async hire(...roles: Role[]): Promise<SignedIn> {
     const inviteEmail = `${roles.join('-')}-${randomUUID().slice(0, 8)}@example.com`;
     await this.create('/members', {inviteEmail, roles});

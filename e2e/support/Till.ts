@@ -70,12 +70,7 @@ export class Till {
     });
   }
 
-  private async balance(path: string): Promise<number> {
-    return (await this.stall.read<{balanceCents: number}>(path)).balanceCents;
-  }
-
-  /** What the server's books show. */
   held = (accountId = this.cashId) =>
-    this.balance(`/fund-accounts/${accountId}`);
-  owed = (contactId: string) => this.balance(`/contacts/${contactId}`);
+    this.stall.balanceOf('fund-accounts', accountId);
+  owed = (contactId: string) => this.stall.balanceOf('contacts', contactId);
 }

@@ -19,8 +19,6 @@ export async function stockCabbage(stall: TestStall) {
     lines: [{productId, qty: '100', unitCostCents: 120}],
   });
   const cashId = await stall.cashId();
-  const balanceOf = async (path: string) =>
-    (await stall.read<{balanceCents: number}>(path)).balanceCents;
 
   return {
     productId,
@@ -37,8 +35,8 @@ export async function stockCabbage(stall: TestStall) {
     books: async () => ({
       stock: (await stall.read<{items: [{qty: string}]}>('/stock')).items[0]
         .qty,
-      owedCents: await balanceOf(`/contacts/${customerId}`),
-      cashCents: await balanceOf(`/fund-accounts/${cashId}`),
+      owedCents: await stall.balanceOf('contacts', customerId),
+      cashCents: await stall.balanceOf('fund-accounts', cashId),
     }),
   };
 }

@@ -68,7 +68,7 @@ test('an Owner adds and renames an account, and can make it inactive only when i
   await cashier.account('WeChat').click();
   await owner.press('Edit');
   await owner.fill({Name: 'Old wallet'});
-  await cashier.toggle(/^Active/).click();
+  await owner.toggle(/^Active/).click();
   await owner.press('Save');
   await expect(owner.text(/^Inactive$/)).toBeVisible();
   await owner.back();
@@ -77,10 +77,10 @@ test('an Owner adds and renames an account, and can make it inactive only when i
 
   await cashier.account('Cash').click();
   await owner.press('Edit');
-  await cashier.toggle(/^Active/).click();
+  await owner.toggle(/^Active/).click();
   await owner.press('Save');
   await expect(owner.text('only when it holds nothing')).toBeVisible();
-  await cashier.toggle(/^Active/).click();
+  await owner.toggle(/^Active/).click();
 
   await cashier.newReceipt('Other');
   await expect(

@@ -149,9 +149,7 @@ test('after the close, one ticket waits for the Owner, and one goes to the next 
   await sales.save();
   await expect(sales.saved).toContainText('Waiting for an Owner');
 
-  await clerk.screen
-    .getByRole('switch', {name: 'Enter for the next day'})
-    .click();
+  await clerk.toggle('Enter for the next day').click();
   await sales.write(cabbage('5'));
   await sales.save();
   await expect.poll(() => posted(stall)).toEqual([[1, 1000]]);

@@ -10,11 +10,9 @@ test("a computer prints a sheet alone, on one page of the paper's width", async 
   await owner.choose('Paper width', '80 mm');
   await owner.expectAccessible();
   // The dialog can't be driven, so the page is printed to a PDF while it would be open.
-  await page.evaluate(() => {
-    window.print = () => {};
-  });
+  await owner.holdPrinting();
   await owner.press('Print a test page');
-  const sheet = page.locator('#printed-sheet');
+  const sheet = owner.printed;
   await expect(sheet).toContainText('North Stall');
 
   const pdf = (await page.pdf({preferCSSPageSize: true})).toString('latin1');

@@ -91,9 +91,9 @@ test('a cashier rounds the odd cents off in the same step, and voids the two tog
 
   await cashier.newReceipt('Tickets');
   await app.pick('Customer', '老王');
-  await cashier.toggle('Ticket 2').click();
+  await app.toggle('Ticket 2').click();
   await app.press('Round to 60.00');
-  await expect(cashier.toggle('Round off the last 0.35')).toBeChecked();
+  await expect(app.toggle('Round off the last 0.35')).toBeChecked();
   await app.expectAccessible();
   await cashier.save();
   await expect.poll(() => till.owed(wang)).toBe(4020);
@@ -102,9 +102,9 @@ test('a cashier rounds the odd cents off in the same step, and voids the two tog
   await app.row('老王').click();
   await app.fill({Amount: '39'});
   await expect(app.text('1.20 will still be owed')).toBeVisible();
-  await expect(cashier.toggle(/^Round off/)).toBeHidden();
+  await expect(app.toggle(/^Round off/)).toBeHidden();
   await app.fill({Amount: '39.5'});
-  await cashier.toggle('Round off the last 0.70').click();
+  await app.toggle('Round off the last 0.70').click();
   await cashier.save();
   await expect.poll(() => till.owed(wang)).toBe(0);
   expect(await till.held()).toBe(9950);

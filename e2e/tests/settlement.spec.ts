@@ -33,7 +33,7 @@ test('check 7: 990.00 counted against 1,000.00 shows 10.00 short, and closing sa
   await owner.expectAccessible();
 
   await settlement.close();
-  await expect(settlement.printed).toContainText(
+  await expect(owner.printed).toContainText(
     /Counted\s*990\.00\s*Short\s*10\.00.*Twice.*Received\s*by/,
   );
   await owner.expectAccessible();
@@ -46,7 +46,7 @@ test('check 7: 990.00 counted against 1,000.00 shows 10.00 short, and closing sa
   await owner.expectAccessible();
   await owner.row('Short by 10.00').click();
   await owner.press('Print again');
-  await expect(settlement.printed).toContainText('REPRINT');
+  await expect(owner.printed).toContainText('REPRINT');
 });
 
 test('a close is refused offline, sends the queue first, and is refused again when an expected figure has changed', async ({
@@ -66,7 +66,7 @@ test('a close is refused offline, sends the queue first, and is refused again wh
     app.text('1 record of this device is not in the books'),
   ).toBeVisible();
   await settlement.count('Cash', '75');
-  await cashier.toggle('Close only this shift').click();
+  await app.toggle('Close only this shift').click();
   await app.page.context().setOffline(true);
   await app.press('Close and print');
   await expect(app.text('No connection to the server')).toBeVisible();
@@ -113,7 +113,7 @@ test('after the close a cashier enters for the next day, and an Owner reopens th
 
   await cashier.newReceipt('Other');
   await expect(app.text('needs an Owner’s approval')).toBeVisible();
-  await cashier.toggle('Enter for the next day').click();
+  await app.toggle('Enter for the next day').click();
   await cashier.save('30');
   await expect(app.row('+30.00')).toBeVisible();
   await expect.poll(till.held).toBe(4000);
@@ -160,7 +160,7 @@ test('an Owner settles yesterday for a cashier, once, though the reply is lost, 
 
   await expect(settlement.account('Cash')).toContainText('Short by 2.00');
   await expect(owner.screen).toContainText(user.displayName);
-  await expect(settlement.printed).toBeAttached();
+  await expect(owner.printed).toBeAttached();
   expect(await till.held()).toBe(10_300);
 
   await till.takeIn(300, {occurredAt});

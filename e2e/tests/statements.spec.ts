@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {CashierPage} from '../pages/CashierPage';
 import {ContactsPage} from '../pages/ContactsPage';
+import {RecordPage} from '../pages/RecordPage';
 import {SalesPage} from '../pages/SalesPage';
 import {StatementPage} from '../pages/StatementPage';
 import {expect, test} from '../support/fixtures';
@@ -40,8 +41,9 @@ test('a customer’s statement runs its balance, keeps voids in sight and ages t
 
   await statement.showDays('Last 30 days');
   await expect(statement.lines).toHaveCount(4);
-  await expect(statement.fact('Brought forward')).toContainText('30.00');
-  await expect(statement.fact('Closing balance')).toContainText('100.00');
+  const facts = new RecordPage(owner);
+  await expect(facts.fact('Brought forward')).toHaveText('30.00');
+  await expect(facts.fact('Closing balance')).toHaveText('100.00');
   const {Statement: rows} = await sheetsOf(await statement.saveSpreadsheet());
   expect(rows).toContainEqual(expect.arrayContaining(['Brought forward', 30]));
 
@@ -140,8 +142,9 @@ test('a truckload’s account of sales names no buyers, and paying it settles th
   await expect(owner.row('Truck 7')).toContainText('325.00Open');
   await owner.expectAccessible();
   await owner.row('Truck 7').click();
-  await expect(statement.fact('Due to consignor')).toContainText('425.00');
-  await expect(statement.fact('Lost')).toContainText('5 jin');
+  const facts = new RecordPage(owner);
+  await expect(facts.fact('Due to consignor')).toHaveText('425.00');
+  await expect(facts.fact('Lost')).toHaveText('5 jin');
   await expect(owner.row('Freight')).toContainText('50.00');
   await owner.expectAccessible();
 
@@ -162,7 +165,7 @@ test('a truckload’s account of sales names no buyers, and paying it settles th
   await new CashierPage(owner).save();
   await expect(statement.lines.first()).toContainText('-325.00Balance 0.00');
   await owner.back();
-  await expect(statement.fact('Left to pay')).toHaveText('Left to pay0.00');
+  await expect(facts.fact('Left to pay')).toHaveText('0.00');
   await owner.back();
   await expect(owner.row('Truck 7')).toContainText('Settled');
 });

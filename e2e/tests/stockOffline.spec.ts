@@ -96,9 +96,7 @@ test('after the close, a stock keeper enters a purchase for the next day', async
   const keeper = await member('stock');
   const purchasing = new PurchasingPage(keeper);
   await purchasing.newPurchase();
-  await keeper.screen
-    .getByRole('switch', {name: 'Enter for the next day'})
-    .click();
+  await keeper.toggle('Enter for the next day').click();
   await purchasing.write({
     supplier: 'Supplier A',
     lines: [{product: 'Cabbage', qty: '5', cost: '1'}],

@@ -130,11 +130,9 @@ test("a cashier prints and receives from a ticket's page, but cannot void it", a
   const id = await sell(2000);
   const cashier = await member('cashier');
   await cashier.page.goto(`/cashier/tickets/${id}`);
-  await cashier.page.evaluate(() => {
-    window.print = () => {};
-  });
+  await cashier.holdPrinting();
   await cashier.press('Print');
-  await expect(cashier.page.locator('#printed-sheet')).toContainText('Cabbage');
+  await expect(cashier.printed).toContainText('Cabbage');
   await expect(cashier.row('Void')).toBeHidden();
 
   await cashier.press('Receive');
