@@ -44,7 +44,9 @@ test.describe('kept by its service worker', () => {
     await expect(owner.row(/Slip \w{6}/)).toContainText('60.00');
     await expect(owner.text('Pending sync')).toBeVisible();
     await sync.open('1 pending');
-    await expect(owner.row('Bao')).toContainText('Cabbage 30 jin × 2.00');
+    await expect(owner.row(/Slip \w{6} · Bao/)).toContainText(
+      'Cabbage 30 jin × 2.00',
+    );
     await owner.expectAccessible();
     await owner.back();
     expect(await posted(stall)).toEqual([]);

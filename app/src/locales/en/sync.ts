@@ -35,7 +35,6 @@ export const sync = {
   discarded: 'Discarded',
 
   voidOf: 'Void: {{title}}',
-  numbered: '{{kind}} {{number}}',
   forDay: 'for {{day}}',
   goods: '{{name}} {{quantity}}',
   counted: '{{goods}}, counted',

@@ -31,7 +31,6 @@ export const sync: Chinese['sync'] = {
   discarded: '已放弃',
 
   voidOf: '作废：{{title}}',
-  numbered: '{{number}}号{{kind}}',
   forDay: '记入{{day}}',
   goods: '{{name}} {{quantity}}',
   counted: '实盘 {{goods}}',

@@ -51,5 +51,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.selected,
   },
-  body: {flex: 1},
+  // Figures stay level with those beside them, though one tile's notes wrap.
+  body: {flex: 1, alignSelf: 'flex-start'},
 }));

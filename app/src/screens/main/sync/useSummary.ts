@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecord, useStall} from '../../../store/hooks';
 import {useDates} from '../../../utils';
 import {goodsText, percentText} from '../records/words';
+import {ticketName} from '../selling/sales/words';
 
 /** Enough to know a record by, and to judge it. */
 export interface Summary {
@@ -34,9 +35,7 @@ function titleOf(record: LocalRecord, rows: StallRows, t: TFunction): string {
   switch (record.recordKind) {
     case 'ticket':
       return joined(
-        record.number
-          ? t('sync.numbered', {kind, number: record.number})
-          : `${kind} ${record.slipCode}`,
+        ticketName(record, t),
         record.customerId ? nameOf(record.customerId) : t('terms.walkIn'),
       );
     case 'cashEntry':
