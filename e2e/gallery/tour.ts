@@ -146,6 +146,7 @@ export async function* tourOf(
     for (const walk of owner) {
       yield* follow(walk);
     }
+    await app.page.context().close();
     app = await newDevice();
     loaded = watchLoading(app);
     const {email} = sample.staff.sales.user;

@@ -7,11 +7,18 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
-import {palettes, radius, size, space} from '../theme';
+import {
+  palettes,
+  radius,
+  size,
+  space,
+  themedStyles,
+  type Colors,
+} from '../theme';
 
 interface ToastOptions {
   undo?: () => void;
@@ -30,6 +37,7 @@ const liftPx = 148;
 
 export function ToastProvider({children}: PropsWithChildren) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions & {message: string}>();
   const show = useCallback((message: string, options?: ToastOptions) => {
@@ -73,7 +81,11 @@ export function ToastProvider({children}: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({
+/** In the other theme's colours, to stand out from the cards under it. */
+const opposite = (colors: Colors) =>
+  colors === palettes.dark ? palettes.light : palettes.dark;
+
+const useStyles = themedStyles(colors => ({
   place: {
     position: 'absolute',
     left: space.lg,
@@ -91,13 +103,13 @@ const styles = StyleSheet.create({
     maxWidth: size.dialog,
     paddingHorizontal: space.lg,
     borderRadius: radius.control,
-    backgroundColor: palettes.dark.mutedTint,
+    backgroundColor: opposite(colors).mutedTint,
   },
   untouchable: {pointerEvents: 'none'},
   message: {
     flexShrink: 1,
     paddingVertical: space.sm,
-    color: palettes.dark.text,
+    color: opposite(colors).text,
   },
-  undo: {color: palettes.dark.accent},
-});
+  undo: {color: opposite(colors).accent},
+}));
