@@ -3,7 +3,6 @@ import {
   seedSample,
   startStandIn,
   type Sample,
-  type SampleOptions,
   type StandIn,
 } from '@steelyard/dev';
 import type {Language, Role} from '@steelyard/ledger';
@@ -30,7 +29,7 @@ interface Visit {
 /** Serves the built app with the sample stall, for a script to drive and photograph. */
 export async function withSample(
   visit: (given: Visit) => Promise<void>,
-  size?: SampleOptions,
+  size?: Parameters<typeof seedSample>[1],
 ): Promise<void> {
   const [server, browser] = await Promise.all([
     startStandIn({webDir}),
