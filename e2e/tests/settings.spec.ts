@@ -12,15 +12,18 @@ test('an Owner changes the stall’s settings, and what changed elsewhere meanwh
     'Stall name': 'East Gate',
     Commission: '101',
     'Day starts at': '25',
-    'Time zone': 'Mars/Olympus',
     'Round-off limit': '5',
   });
+  await owner.row('Time zone:').click();
+  await owner.dialog.getByRole('searchbox').fill('Mars/Olympus');
+  await owner.row('Use a typed zone').click();
+  await expect(owner.text('This does not look right.')).toBeVisible();
   for (const name of ['jin', 'kg', 'box', 'piece']) {
     await unit(name).click();
   }
   await owner.press('Save');
   await expect(owner.text('Keep at least one unit')).toBeVisible();
-  for (const label of ['Commission', 'Day starts at', 'Time zone']) {
+  for (const label of ['Commission', 'Day starts at']) {
     await expect(owner.field(label)).toHaveAttribute('aria-invalid', 'true');
   }
   await owner.expectAccessible();
@@ -29,8 +32,8 @@ test('an Owner changes the stall’s settings, and what changed elsewhere meanwh
   await owner.fill({
     Commission: '6.5',
     'Day starts at': '2000',
-    'Time zone': 'Asia/Urumqi',
   });
+  await owner.pick('Time zone', 'Urumqi');
   await unit('kg').click();
   await unit('box').click();
   await owner.choose('Default unit', 'box');

@@ -19,8 +19,7 @@ export const me = {
     tradingDay: 'Trading day',
     dayStartsHint:
       'If you trade through midnight, enter a time such as 20:00. A day that starts at noon or later takes the next date. Past records keep their day.',
-    timeZoneHint: 'A region and a city, such as Asia/Shanghai.',
-    useDeviceZone: 'Use this device’s: {{timeZone}}',
+    otherZone: 'Use a typed zone, such as Asia/Baku',
     staff: 'What staff may do',
     roundOffHint: 'The most that a cashier may forgive to clear a debt.',
   },

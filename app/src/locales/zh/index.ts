@@ -17,3 +17,4 @@ export * from './staff';
 export * from './stock';
 export * from './sync';
 export * from './terms';
+export * from './timeZones';

@@ -20,8 +20,7 @@ export const me: Chinese['me'] = {
     tradingDay: '营业日',
     dayStartsHint:
       '如果跨夜营业，可填 20:00 这样的时间。中午 12 点及以后开始的营业日算作次日。已有单据的日期不变。',
-    timeZoneHint: '格式为“地区/城市”，北京时间是 Asia/Shanghai。',
-    useDeviceZone: '使用本机时区：{{timeZone}}',
+    otherZone: '使用输入的时区，如 Asia/Baku',
     staff: '员工权限',
     roundOffHint: '收银员结清欠款时，最多可以抹去的零头。',
   },
