@@ -50,17 +50,26 @@ export class ContactsPage {
       .click();
   }
 
-  private async swipeLeft(row: Locator): Promise<void> {
+  /** Through the browser's own input, so that it could take the swipe for a scroll. */
+  async swipeLeft(row: Locator): Promise<void> {
+    const {page} = this.app;
     const box = (await row.boundingBox())!;
-    const clientY = box.y + box.height / 2;
-    const events = ['start', 'move', 'move', 'move', 'move', 'end'];
-    for (const [step, event] of events.entries()) {
-      const clientX = box.x + box.width - 40 * (step + 1);
-      const changedTouches = [
-        {identifier: 0, clientX, clientY, pageX: clientX, pageY: clientY},
-      ];
-      const touches = event === 'end' ? [] : changedTouches;
-      await row.dispatchEvent(`touch${event}`, {touches, changedTouches});
+    const input = await page.context().newCDPSession(page);
+    const touch = (type: 'touchStart' | 'touchMove', leftPx: number) =>
+      input.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [
+          {x: box.x + box.width - leftPx, y: box.y + box.height / 2},
+        ],
+      });
+    await touch('touchStart', 40);
+    for (const leftPx of [70, 100, 130, 160, 190]) {
+      await touch('touchMove', leftPx);
     }
+    await input.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+    await input.detach();
   }
 }

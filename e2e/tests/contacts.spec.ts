@@ -1,4 +1,5 @@
 import {ContactsPage} from '../pages/ContactsPage';
+import {windowOf} from '../support/browser';
 import {expect, test} from '../support/fixtures';
 import {sellingCabbage} from '../support/trade';
 
@@ -139,6 +140,32 @@ test('an archived customer leaves the list, stays in the total and can be brough
   await contacts.actOn('Chen', 'Archive');
   await expect(owner.toast).toContainText('Not saved. No connection');
   await expect(contacts.rows).toHaveCount(2);
+});
+
+test.describe('on a touch screen', () => {
+  test.use(windowOf(390));
+
+  test('a swipe to the left uncovers Archive on that row alone, and opens nothing', async ({
+    stall,
+    owner,
+  }) => {
+    for (const name of ['Chen', 'Wang']) {
+      await stall.create('/contacts', {kind: 'customer', name});
+    }
+    const contacts = new ContactsPage(owner);
+    await contacts.open();
+    await expect(contacts.rows).toHaveCount(2);
+    await expect(owner.button('Archive')).toHaveCount(0);
+
+    await contacts.swipeLeft(owner.row('Chen'));
+    await expect(owner.button('Archive')).toHaveCount(1);
+    await contacts.swipeLeft(owner.row('Wang'));
+    await expect(owner.button('Archive')).toHaveCount(1);
+    await owner.button('Archive').tap();
+    await expect(owner.toast).toContainText('Wang is archived');
+    await expect(contacts.rows).toHaveText([/Chen/]);
+    await expect(owner.button('Archive')).toHaveCount(0);
+  });
 });
 
 test('a clerk reads customers’ statements and sells to them, and sees no supplier’s balance', async ({
