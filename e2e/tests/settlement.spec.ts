@@ -30,6 +30,9 @@ test('check 7: 990.00 counted against 1,000.00 shows 10.00 short, and closing sa
   await owner.openSegment('Payments');
   await owner.openSegment('Settlement');
   await expect(settlement.account('Cash')).toContainText('Short by 10.00');
+  await owner.press('North Stall, switch stall');
+  await expect(owner.dialog).toContainText('has not been saved');
+  await owner.press('Keep editing');
   await owner.expectAccessible();
 
   await settlement.close();

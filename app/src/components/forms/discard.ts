@@ -10,6 +10,18 @@ let unsavedForms = 0;
 export const hasUnsavedForm = (): boolean => unsavedForms > 0;
 askBeforeClosing(hasUnsavedForm);
 
+/** While `unsaved`, switching stall or closing the browser's tab asks first. */
+export function useUnsavedForm(unsaved: boolean): void {
+  useEffect(() => {
+    if (unsaved) {
+      unsavedForms += 1;
+      return () => {
+        unsavedForms -= 1;
+      };
+    }
+  }, [unsaved]);
+}
+
 export function useConfirmDiscard(): () => Promise<boolean> {
   const {t} = useTranslation();
   const confirm = useConfirm();
@@ -39,12 +51,5 @@ export function useDiscardGuard(
       navigation.dispatch(data.action);
     }
   });
-  useEffect(() => {
-    if (unsaved) {
-      unsavedForms += 1;
-      return () => {
-        unsavedForms -= 1;
-      };
-    }
-  }, [unsaved]);
+  useUnsavedForm(unsaved);
 }

@@ -13,6 +13,7 @@ import {
   useEntryForm,
   useSubmit,
   useToast,
+  useUnsavedForm,
   type EntryForm,
 } from '../../../../components';
 import {useNav} from '../../../../navigation';
@@ -62,6 +63,13 @@ function useHandOver(form: CountForm) {
 /** When the reply to the close is lost, the stall's changes still tell that it is in the books. */
 export function useCountForm(): CountForm {
   const form = useEntryForm(countSchema, blank);
+  useUnsavedForm(
+    useWatch({
+      control: form.control,
+      name: 'counted',
+      compute: counted => Object.values(counted).some(count => count != null),
+    }),
+  );
   const postedId = useRow(
     'records',
     useWatch({control: form.control, name: 'id'}),
