@@ -115,3 +115,31 @@ test('Home counts a ticket that was written with no signal', async ({
   await expect(owner.row('Today’s sales')).toContainText('60.00');
   await expect(owner.row('Outstanding receivables')).toContainText('60.00');
 });
+
+test('with room for them, Home’s tiles list what is behind each figure', async ({
+  stall,
+  owner,
+  page,
+}) => {
+  const {sell} = await stockCabbage(stall);
+  await sell(2000);
+  await stall.create(`/tickets/${await sell()}/void`, {reason: 'Twice'});
+  const rowsOf = (name: string) =>
+    owner.screen.getByRole('group', {name}).getByRole('button');
+  await page.setViewportSize({width: 390, height: 800});
+  await expect(owner.row('In stock')).toContainText('1 product');
+  await expect(rowsOf('On hand')).toHaveCount(0);
+
+  await page.setViewportSize({width: 820, height: 1100});
+  for (const [list, row, opens] of [
+    ['Latest tickets', /^Buyer B · Ticket 1.*60\.00$/, /tickets\//],
+    ['Largest debts', /^Buyer B40\.00$/, /contacts\//],
+    ['Largest balances', /^Cash20\.00$/, /fund-accounts\//],
+    ['On hand', /^Cabbage · Own70 jin$/, /stock-log/],
+  ] as const) {
+    await expect(rowsOf(list)).toHaveText([row]);
+    await rowsOf(list).click();
+    await expect(page).toHaveURL(opens);
+    await owner.back();
+  }
+});

@@ -14,6 +14,8 @@ export interface ScreenProps {
   actions?: readonly (IconAction | false | undefined)[];
   /** Turn off for a `List`, or a layout of your own that fills the page. */
   scroll?: boolean;
+  /** Leaves room for `Columns` in a window that it fills. */
+  wide?: boolean;
   /** Stays above what scrolls: search, filters. */
   top?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -62,6 +64,7 @@ export function Screen({
   title,
   actions,
   scroll = true,
+  wide,
   top,
   footer,
   floating,
@@ -71,17 +74,18 @@ export function Screen({
   const {bottom} = useSafeAreaInsets();
   // Under a tab's first screen, the tab bar already keeps clear of the home bar.
   const homeBar = title !== undefined && {paddingBottom: bottom};
+  const column = [styles.column, wide && styles.wide];
   return (
     <View style={[styles.page, !footer && homeBar]}>
       {title !== undefined && <TitleBar title={title} actions={actions} />}
-      {top ? <View style={[styles.column, styles.top]}>{top}</View> : null}
+      {top ? <View style={[column, styles.top]}>{top}</View> : null}
       <View style={styles.page}>
         {scroll ? (
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
-              styles.column,
+              column,
               Boolean(floating) && styles.clearOfButton,
             ]}>
             {children}
@@ -93,7 +97,7 @@ export function Screen({
       </View>
       {footer ? (
         <View style={[styles.footer, homeBar]}>
-          <View style={styles.column}>{footer}</View>
+          <View style={column}>{footer}</View>
         </View>
       ) : null}
     </View>
@@ -116,6 +120,7 @@ const useStyles = themedStyles(colors => ({
     padding: space.md,
     gap: space.md,
   },
+  wide: {maxWidth: size.wideContent},
   top: {paddingBottom: 0, gap: space.xs},
   clearOfButton: {paddingBottom: size.roundButton + 2 * space.lg},
   footer: {

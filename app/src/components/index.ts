@@ -4,6 +4,7 @@ export * from './ActionTiles';
 export * from './buttons';
 export * from './Card';
 export * from './choices';
+export * from './Columns';
 export * from './dates/filters';
 export * from './Dialog';
 export * from './ErrorBoundary';

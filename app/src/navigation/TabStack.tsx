@@ -50,6 +50,13 @@ function StackBottom({route}: {route: {name: TabName}}) {
   );
 }
 
+function fillsWindow({name, params}: {name: string; params?: object}) {
+  const fills = routes[name as RouteName].fillsWindow;
+  return typeof fills === 'string'
+    ? fills === (params as {segment?: string} | undefined)?.segment
+    : fills;
+}
+
 /** The stack keeps its place in the tree at any width, so turning a tablet loses no open form. */
 function Panes({
   state,
@@ -60,8 +67,8 @@ function Panes({
   const wide = useWide();
   const {bottom} = useSafeAreaInsets();
   const first = descriptors[state.routes[0]?.key ?? ''];
-  const alone =
-    wide && routes[state.routes[state.index]?.name as RouteName].fillsWindow;
+  const top = state.routes[state.index];
+  const alone = wide && top && fillsWindow(top);
   const pageOpen = state.index > 0;
   return (
     <View style={styles.panes}>

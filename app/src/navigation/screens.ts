@@ -8,7 +8,6 @@ import {
 } from '../screens/main/contacts/screens';
 import {filesScreens, type FilesParams} from '../screens/main/files/screens';
 import {fundsScreens, type FundsParams} from '../screens/main/funds/screens';
-import {homeScreens, type HomeParams} from '../screens/main/home/screens';
 import {meScreens, type MeParams} from '../screens/main/me/screens';
 import {
   profileScreens,
@@ -43,7 +42,6 @@ export type PageParams = CashierParams &
   ContactsParams &
   FilesParams &
   FundsParams &
-  HomeParams &
   MeParams &
   ProfileParams &
   RecordsParams &
@@ -61,7 +59,6 @@ export const screens: Screens<PageParams> = {
   ...contactsScreens,
   ...filesScreens,
   ...fundsScreens,
-  ...homeScreens,
   ...meScreens,
   ...profileScreens,
   ...recordsScreens,

@@ -37,6 +37,7 @@ export const tabs: Record<TabName, ScreenEntry & {icon: IconName}> = {
     path: 'cashier',
     icon: 'cash-register',
     needs: 'tab.cashier',
+    fillsWindow: 'settlement',
     load: () => import('../screens/main/cashier/CashierScreen'),
   },
   Me: {

@@ -6,8 +6,8 @@ export interface ScreenEntry {
   path: string;
   /** Any one of these opens it, by a tap or by a link. */
   needs?: Permission | readonly Permission[];
-  /** In a wide window it takes the list's room too. */
-  fillsWindow?: boolean;
+  /** In a wide window it takes the list's room too. A tab may name the one segment that does. */
+  fillsWindow?: boolean | string;
   load: () => Promise<{default: (props: never) => ReactNode}>;
 }
 

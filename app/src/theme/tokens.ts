@@ -96,5 +96,6 @@ export const size = {
   dialog: 440,
   listPane: 440,
   content: 760,
+  wideContent: 1160,
   wideWindow: 1000,
 };

@@ -14,6 +14,9 @@ export const home = {
   truckloads_other: '{{count}} consigned truckloads',
   belowZero_one: '{{count}} is below zero',
   belowZero_other: '{{count}} are below zero',
+  latestTickets: 'Latest tickets',
+  largestDebts: 'Largest debts',
+  largestBalances: 'Largest balances',
   actions: {
     TicketEditor: 'New ticket',
     ReceiptForm: 'Receive money',

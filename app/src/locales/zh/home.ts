@@ -11,6 +11,9 @@ export const home: Chinese['home'] = {
   products_other: '{{count}} 种商品',
   truckloads_other: '{{count}} 个代卖车次在售',
   belowZero_other: '{{count}} 项负库存',
+  latestTickets: '最新开单',
+  largestDebts: '欠款最多',
+  largestBalances: '主要账户',
   actions: {
     TicketEditor: '开单',
     ReceiptForm: '收款',

@@ -1,29 +1,24 @@
-import {StyleSheet, View} from 'react-native';
-import {Screen} from '../../../components';
+import {Columns, Screen} from '../../../components';
 import {useCan} from '../../../store/hooks';
-import {space} from '../../../theme';
 import {ApprovalsCard} from '../sync';
 import {FundsTile, ReceivablesTile, SalesTile, StockTile} from './figures';
 import {FirstSteps} from './FirstSteps';
 import {MainActions} from './MainActions';
+import {leastTilePx} from './Tile';
 
 export default function HomeScreen() {
   const can = useCan();
   return (
-    <Screen>
+    <Screen wide>
       <ApprovalsCard />
       <FirstSteps />
       <MainActions />
-      <View style={styles.tiles}>
+      <Columns leastPx={leastTilePx}>
         {can('tickets.read') && <SalesTile />}
         {can('customers.balances') && <ReceivablesTile />}
         {can('accounts.balances') && <FundsTile />}
         {can('stock.keep') && <StockTile />}
-      </View>
+      </Columns>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
-});

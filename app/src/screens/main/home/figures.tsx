@@ -15,6 +15,12 @@ import {leftOn, owingTicketsOf} from '../cashier/debts';
 import {totalsOf} from '../contacts/balances';
 import {isInUse, totalCents} from '../funds/accounts';
 import {isBelowZero, isStocked} from '../selling/stock/lotRows';
+import {
+  LargestAccounts,
+  LargestDebts,
+  LatestTickets,
+  LotsToWatch,
+} from './lists';
 import {Tile} from './Tile';
 
 export function SalesTile() {
@@ -32,8 +38,9 @@ export function SalesTile() {
         can('tab.sales')
           ? openTab('Selling', {segment: 'sales'})
           : openTab('Cashier', {segment: 'receipts'})
-      }
-    />
+      }>
+      <LatestTickets />
+    </Tile>
   );
 }
 
@@ -68,8 +75,9 @@ export function ReceivablesTile() {
         can('tab.contacts')
           ? openTab('Contacts', {segment: 'customer'})
           : openTab('Cashier', {segment: 'receipts'})
-      }
-    />
+      }>
+      <LargestDebts customers={customers} />
+    </Tile>
   );
 }
 
@@ -85,8 +93,9 @@ export function FundsTile() {
       title={t('home.funds')}
       figure={formatCents(totalCents(accounts))}
       notes={[t('home.accounts', {count: accounts.length})]}
-      onPress={() => navigation.navigate('FundAccounts')}
-    />
+      onPress={() => navigation.navigate('FundAccounts')}>
+      <LargestAccounts accounts={accounts} />
+    </Tile>
   );
 }
 
@@ -107,7 +116,8 @@ export function StockTile() {
         t('home.truckloads', {count: truckloads.size}),
         belowZero > 0 && t('home.belowZero', {count: belowZero}),
       ]}
-      onPress={() => openTab('Selling', {segment: 'stock'})}
-    />
+      onPress={() => openTab('Selling', {segment: 'stock'})}>
+      <LotsToWatch lots={lots} />
+    </Tile>
   );
 }

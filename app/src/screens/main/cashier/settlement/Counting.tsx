@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
+  Columns,
   Group,
   MoneyField,
   Notice,
@@ -23,6 +24,8 @@ import {countOf, differencesOf, type Count} from './counts';
 import {AccountCard, Difference, Voids} from './figures';
 import {SettlementRow} from './SettlementRow';
 import {useClosing, type CountForm} from './useClosing';
+
+const leastAccountPx = 260;
 
 interface FieldProps {
   form: CountForm;
@@ -112,7 +115,7 @@ export function Counting({form, preview, refresh, children}: Props) {
     </>
   );
   return (
-    <Screen footer={!done && footer}>
+    <Screen wide footer={!done && footer}>
       {children}
       {closed && (
         <Notice
@@ -136,13 +139,15 @@ export function Counting({form, preview, refresh, children}: Props) {
           />
         </Card>
       )}
-      {lines.map(line => (
-        <AccountCard key={line.accountId} line={line}>
-          {!done && (
-            <CountedField {...{form, day, line}} count={countFor(line)} />
-          )}
-        </AccountCard>
-      ))}
+      <Columns leastPx={leastAccountPx}>
+        {lines.map(line => (
+          <AccountCard key={line.accountId} line={line}>
+            {!done && (
+              <CountedField {...{form, day, line}} count={countFor(line)} />
+            )}
+          </AccountCard>
+        ))}
+      </Columns>
       <Voids day={day} voids={preview.voids} />
     </Screen>
   );

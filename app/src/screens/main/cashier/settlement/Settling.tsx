@@ -107,13 +107,13 @@ export function Settling({form}: {form: CountForm}) {
     </FilterBar>
   );
   return (
-    <Screen scroll={false} top={filters}>
+    <Screen wide scroll={false} top={filters}>
       {data ? (
         <Counting key={formId} form={form} preview={data} refresh={refresh}>
           <QueueNotices />
         </Counting>
       ) : (
-        <Screen>
+        <Screen wide>
           <QueueNotices />
           {error ? <Failed error={error} onRetry={refresh} /> : <Loading />}
         </Screen>
