@@ -51,7 +51,7 @@ const table = {
   left: ['Left', '剩余'],
   state: ['State', '状态'],
   author: ['Written by', '经手人'],
-  archived: ['Archived', '已归档'],
+  archived: ['Archived', '已停用'],
   isVoid: ['Void', '作废冲销'],
   wasVoided: ['Voided', '已作废'],
   isCorrection: ['Correction', '更正'],
@@ -80,7 +80,7 @@ const table = {
   'part.payment': ['Payment', '付款'],
   'part.expense': ['Expense', '费用'],
   'part.transfer': ['Transfer', '转账'],
-  'part.write_off': ['Write-off', '核销'],
+  'part.write_off': ['Write-off', '减免'],
   'part.count': ['Cash over or short', '长短款'],
   'part.revalue': ['Cost adjustment', '成本调整'],
 

@@ -16,7 +16,7 @@ export const cashier: Chinese['cashier'] = {
 
   whoPays: '谁来付款？',
   whoPaysHint: '谁来付款？姓名、首字母或单号',
-  waiting: '等待付款',
+  waiting: '待收款',
   debtors: '欠款客户',
   noDebtMatches: '没有找到欠款',
   noDebtMatchesHint: '试试拼音首字母或小票码。预收款请点圆形按钮。',

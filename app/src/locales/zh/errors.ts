@@ -7,7 +7,7 @@ export const errors: Chinese['errors'] = {
   credentials_wrong: '邮箱或密码不对。',
   unauthenticated: '登录已失效，请重新登录。',
   forbidden: '没有权限，未做任何改动。',
-  day_closed: '这个日期已日结、已清点或超过7天，需要老板处理。',
+  day_closed: '这个日期已日结、已清点或超过 7 天，需要老板处理。',
   not_found: '这个档口里没有这项内容。',
   id_reused: '这条记录已经保存过，而且内容不同。',
   already_void: '这条记录已经作废。',

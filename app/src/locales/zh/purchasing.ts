@@ -29,9 +29,9 @@ export const purchasing: Chinese['purchasing'] = {
   void: {
     own: '这批货将退出库存，欠{{name}}的货款减少 {{amount}}。已付的款保留，算作预付。',
     consignment: '这批货将退出库存。这一车的销售、费用和付款保留不变。',
-    writeOffs: '这之后有过核销。如果是这张进货单的，请一并作废。',
-    alsoWriteOff: '同时作废 {{amount}} 的核销',
-    writeOffsUnknown: '暂时查不到前几天的核销，请稍后核对对账单。',
+    writeOffs: '这之后有过减免。如果是这张进货单的，请一并作废。',
+    alsoWriteOff: '同时作废 {{amount}} 的减免',
+    writeOffsUnknown: '暂时查不到前几天的减免，请稍后核对对账单。',
   },
 
   truckloads: {
@@ -45,6 +45,6 @@ export const purchasing: Chinese['purchasing'] = {
     pay: '付款给货主',
     addExpense: '记一笔费用',
     count: '盘点这一车',
-    writeOff: '核销余款',
+    writeOff: '减免余款',
   },
 };

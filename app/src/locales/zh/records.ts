@@ -24,7 +24,7 @@ export const records: Chinese['records'] = {
     loss: '这笔钱不再收取，记为档口的损失。',
     gain: '这笔钱不再支付，记为档口的收益。',
     roundOffOnly:
-      '你只能把 {{limit}} 以内的尾数一次抹清，其他核销需要老板操作。',
+      '你只能把 {{limit}} 以内的尾数一次抹清，其他减免需要老板操作。',
     roundOff: '抹零',
     undone: '因作废而撤销',
     voidHint: '这笔欠款将恢复。',

@@ -25,7 +25,7 @@ export const reports: Chinese['reports'] = {
     payment: '付款',
     stocktake: '盘点',
     settlement: '交账',
-    writeOff: '核销',
+    writeOff: '减免',
   },
   noRecords: '这段时间没有这类单据',
   voidsHint: '报表把作废计入作废当天，可能晚于原单据的日期。',

@@ -58,7 +58,7 @@ export const sales: Chinese['sales'] = {
   roundTo: '抹零到',
   payment: '付款方式',
   payCashier: '待收款',
-  inParts: '分付',
+  inParts: '分开付',
   restHere: '填入余款',
   left: '还差 {{amount}}',
   tooMuch: '多了 {{amount}}',
@@ -80,7 +80,7 @@ export const sales: Chinese['sales'] = {
     paidBack: '从{{account}}退还 {{amount}}。',
     struckOut: '记入{{account}}的 {{amount}} 将被冲销。',
     movesOn: '{{amount}} 不退，转抵该客户的其他欠款或作为预存。',
-    undone: '已核销的 {{amount}} 将被撤销。',
+    undone: '已减免的 {{amount}} 将被撤销。',
   },
   rewrite: {
     action: '作废重开',

@@ -46,7 +46,7 @@ export const staff: Chinese['staff'] = {
 
   activity: {
     title: '操作记录',
-    hint: '作废、优惠、核销、盘点和交账差额、补录的记录，以及角色和设置的变更。',
+    hint: '作废、优惠、减免、盘点和交账差额、补录的记录，以及角色和设置的变更。',
     person: '经手人',
     everyone: '所有人',
     kind: '类型',
@@ -64,7 +64,7 @@ export const staff: Chinese['staff'] = {
     kinds: {
       void: '作废',
       discount: '优惠',
-      write_off: '核销',
+      write_off: '减免',
       count_difference: '清点差额',
       backdated: '补录',
       commission: '代卖费',

@@ -24,8 +24,8 @@ export const stock: Chinese['stock'] = {
     noneHint: '点圆形按钮添加。',
     defaultPrice: '默认售价',
     twin: '已有名称和单位相同的商品。',
-    twinArchived: '有一个已归档的商品名称和单位相同，可在商品管理中恢复。',
-    archivedHint: '已归档：选商品时不再出现。剩余的货仍显示在库存里。',
+    twinArchived: '有一个已停用的商品名称和单位相同，可在商品管理中恢复。',
+    archivedHint: '已停用：选商品时不再出现。剩余的货仍显示在库存里。',
   },
 
   log: {

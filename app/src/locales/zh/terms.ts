@@ -55,7 +55,7 @@ export const recordKinds: Chinese['recordKinds'] = {
   stocktake: '盘点',
   stockTransfer: '调拨',
   opening: '期初余额',
-  writeOff: '核销',
+  writeOff: '减免',
   commissionChange: '代卖费调整',
   settlement: '交账',
 };
