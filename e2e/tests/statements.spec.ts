@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {dayMs} from '@steelyard/ledger';
 import {CashierPage} from '../pages/CashierPage';
 import {ContactsPage} from '../pages/ContactsPage';
 import {RecordPage} from '../pages/RecordPage';
@@ -94,6 +95,31 @@ test('with no signal a statement shows what the device holds, and marks what is 
   await owner.press('Close');
   await expect(owner.row('Ticket 2')).toContainText('Balance 80.00');
   await expect(statement.lines).toHaveCount(2);
+});
+
+test('a statement owns up to an unsent record from before its first day', async ({
+  stall,
+  owner,
+  server,
+  page,
+}) => {
+  await sellingCabbage(stall);
+  await stall.create('/contacts', {kind: 'customer', name: 'Wang'});
+  await page.route('**/batch', route => route.abort());
+  await new SalesPage(owner).sell({
+    customer: 'Wang',
+    lines: [{product: 'Cabbage', qty: '10'}],
+  });
+  server.clock.advance(dayMs);
+  await page.reload();
+
+  const statement = new StatementPage(owner);
+  await new ContactsPage(owner).openStatement('Wang');
+  await expect(statement.lines).toHaveText([/Pending sync.*Yesterday/]);
+  await statement.showDays('Today');
+  await expect(statement.lines).toHaveCount(0);
+  await owner.press('Share');
+  await expect(statement.sheet).toHaveAccessibleName(/still wait to be sent/);
 });
 
 test('a truckload’s account of sales names no buyers, and paying it settles the truckload', async ({

@@ -13,7 +13,6 @@ import {
 } from '../../../../components';
 import type {DayRange} from '../../../../utils';
 import {LineRow} from './LineRow';
-import {isUnsent} from './lines';
 import {ShareChips} from './ShareChips';
 import type {Subject} from './subject';
 import {useLines} from './useLines';
@@ -38,8 +37,7 @@ function StatementLines({
     [kind, id, name, truckload],
   );
   const [range, setRange] = useState(firstRange);
-  const {lines, partial, balances, paging} = useLines(subject, range);
-  const unsent = lines.filter(isUnsent);
+  const {lines, unsent, partial, balances, paging} = useLines(subject, range);
   const {tooLong, ...sharing} = useSharing(subject, range, unsent);
 
   const header = (
