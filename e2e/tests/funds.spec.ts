@@ -88,6 +88,26 @@ test('an Owner adds and renames an account, and can make it inactive only when i
   ).toHaveText('Cash');
 });
 
+test('renaming an account leaves it inactive if another device has just made it so', async ({
+  owner,
+  stall,
+  page,
+}) => {
+  const {id} = await stall.create('/fund-accounts', {
+    name: 'WeChat',
+    kind: 'wallet',
+  });
+  await page.goto('/me/fund-accounts');
+  await new CashierPage(owner).account('WeChat').click();
+  await owner.press('Edit');
+  await owner.fill({Name: 'Old wallet'});
+  await stall.change(`/fund-accounts/${id}`, {active: false});
+  await owner.press('Save');
+  await expect
+    .poll(() => stall.read(`/fund-accounts/${id}`))
+    .toMatchObject({name: 'Old wallet', active: false});
+});
+
 test('money is recorded offline, and a transfer that the books refuse is corrected', async ({
   member,
   stall,

@@ -25,6 +25,7 @@ import {
 import {useOpeningOffer} from '../records/useOpeningOffer';
 
 const schema = fundAccountRequest.extend({active: z.boolean()});
+const changeable = ['name', 'active'] as const;
 
 export default function FundAccountFormScreen({
   route,
@@ -58,7 +59,12 @@ export default function FundAccountFormScreen({
         await (existing
           ? call('updateFundAccount', {
               params: {id},
-              body: {name: values.name, active: values.active},
+              body: Object.fromEntries(
+                // Only what was changed here, so that another device's change stays.
+                changeable
+                  .filter(field => form.getFieldState(field).isDirty)
+                  .map(field => [field, values[field]]),
+              ),
             })
           : save('fundAccount', values));
         opening.leave(id);
