@@ -52,7 +52,6 @@ export const cashier = {
   isIncome: 'Nobody: it is other income',
   refundTo: 'Refund to',
   isExpense: 'Nobody: it is an expense',
-  settled: 'Settled',
   unpaidTickets: 'Unpaid tickets',
   noUnpaid: 'No ticket is unpaid. Choose another customer.',
   allTickets: 'All {{number}} tickets',

@@ -18,7 +18,6 @@ export const common = {
   note: 'Note',
   print: 'Print',
   reason: 'Reason',
-  remove: 'Remove',
   restore: 'Restore',
   retry: 'Try again',
   save: 'Save',

@@ -8,6 +8,16 @@ export const me = {
 
   settings: {
     title: 'Stall settings',
+    names: {
+      name: 'Stall name',
+      city: 'City',
+      timeZone: 'Time zone',
+      dayStartsAt: 'Day starts at',
+      commissionBps: 'Commission',
+      roundOffCents: 'Round-off limit',
+      staffAddContacts: 'Who adds contacts',
+      units: 'Units',
+    },
     commissionHint:
       'Your share of the sales of each truckload that arrives from now on.',
     offer:

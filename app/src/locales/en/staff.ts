@@ -72,15 +72,5 @@ export const staff = {
       roles: 'Roles',
       settings: 'Settings',
     },
-    settings: {
-      name: 'Stall name',
-      city: 'City',
-      timeZone: 'Time zone',
-      dayStartsAt: 'Day starts at',
-      commissionBps: 'Commission',
-      roundOffCents: 'Round-off limit',
-      staffAddContacts: 'Who adds contacts',
-      units: 'Units',
-    },
   },
 };

@@ -49,7 +49,6 @@ export const cashier: Chinese['cashier'] = {
   isIncome: '无，记为其他收入',
   refundTo: '退款给',
   isExpense: '无，记为费用',
-  settled: '已结清',
   unpaidTickets: '未付清的单',
   noUnpaid: '没有未付清的单，请另选客户。',
   allTickets: '全部 {{number}} 张',

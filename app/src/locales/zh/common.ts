@@ -20,7 +20,6 @@ export const common: Chinese['common'] = {
   note: '备注',
   print: '打印',
   reason: '原因',
-  remove: '移除',
   restore: '恢复',
   retry: '重试',
   save: '保存',

@@ -10,6 +10,16 @@ export const me: Chinese['me'] = {
 
   settings: {
     title: '档口设置',
+    names: {
+      name: '档口名称',
+      city: '城市',
+      timeZone: '时区',
+      dayStartsAt: '营业日开始时间',
+      commissionBps: '代卖费率',
+      roundOffCents: '抹零上限',
+      staffAddContacts: '谁能添加往来对象',
+      units: '单位',
+    },
     commissionHint: '此后到货的车次，按销售额的这个比例收取代卖费。',
     offer:
       '未结清的车次也改用新费率吗？请勾选要改的车次，已售出的部分也会按新费率重算。',

@@ -71,15 +71,5 @@ export const staff: Chinese['staff'] = {
       roles: '角色',
       settings: '设置',
     },
-    settings: {
-      name: '档口名称',
-      city: '城市',
-      timeZone: '时区',
-      dayStartsAt: '营业日开始时间',
-      commissionBps: '代卖费率',
-      roundOffCents: '抹零上限',
-      staffAddContacts: '谁能添加往来对象',
-      units: '单位',
-    },
   },
 };

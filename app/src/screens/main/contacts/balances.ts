@@ -1,6 +1,6 @@
 import {sum, type Contact} from '@steelyard/ledger';
 
-export type Standing = 'owesUs' | 'weOwe' | 'prepaid' | 'clear';
+type Standing = 'owesUs' | 'weOwe' | 'prepaid' | 'clear';
 
 /** A customer's balance is what they owe; a supplier's or consignor's, what the stall does. */
 export function standingOf({

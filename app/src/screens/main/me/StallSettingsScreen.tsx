@@ -70,19 +70,19 @@ export default function StallSettingsScreen({
         <TextField
           form={form}
           name="name"
-          label={t('staff.activity.settings.name')}
+          label={t('me.settings.names.name')}
         />
         <TextField
           form={form}
           name="city"
-          label={t('staff.activity.settings.city')}
+          label={t('me.settings.names.city')}
         />
       </Card>
       <Card title={t('terms.consignment')}>
         <MoneyField
           form={form}
           name="commissionBps"
-          label={t('staff.activity.settings.commissionBps')}
+          label={t('me.settings.names.commissionBps')}
           hint={t('me.settings.commissionHint')}
           suffix="%"
           whenEmpty={0}
@@ -101,7 +101,7 @@ export default function StallSettingsScreen({
         <MoneyField
           form={form}
           name="roundOffCents"
-          label={t('staff.activity.settings.roundOffCents')}
+          label={t('me.settings.names.roundOffCents')}
           hint={t('me.settings.roundOffHint')}
           whenEmpty={0}
         />

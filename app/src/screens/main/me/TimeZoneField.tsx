@@ -30,7 +30,7 @@ export function TimeZoneField({form}: {form: SettingsForm}) {
     <PickerField
       form={form}
       name="timeZone"
-      label={t('staff.activity.settings.timeZone')}
+      label={t('me.settings.names.timeZone')}
       items={zones}
       describe={({id}) => ({
         value: isTimeZone(id) ? wallClock(now(), id).time : undefined,

@@ -10,7 +10,7 @@ export function TradingDayCard({form}: {form: SettingsForm}) {
       <TextField
         form={form}
         name="dayStartsAt"
-        label={t('staff.activity.settings.dayStartsAt')}
+        label={t('me.settings.names.dayStartsAt')}
         hint={t('me.settings.dayStartsHint')}
         keyboardType={digitsAndSigns}
         selectTextOnFocus

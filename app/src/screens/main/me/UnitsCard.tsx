@@ -11,7 +11,7 @@ export function UnitsCard({form}: {form: SettingsForm}) {
   const offered = useWatch({control: form.control, name: 'units'});
   const without = (unit: Unit) => offered.filter(other => other !== unit);
   return (
-    <Card title={t('staff.activity.settings.units')}>
+    <Card title={t('me.settings.names.units')}>
       <Labelled
         label={t('me.settings.unitsOffered')}
         error={error && t('me.settings.noUnit')}>

@@ -2,12 +2,11 @@ import {activityKinds, type ActivityKind} from '@steelyard/ledger';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Chip,
   Chips,
   Empty,
   FilterBar,
   List,
-  Picker,
+  PickerChip,
   RangeFilter,
   Screen,
 } from '../../../components';
@@ -27,7 +26,6 @@ interface PersonFilterProps {
 function PersonFilter({names, value, onChange}: PersonFilterProps) {
   const {t} = useTranslation();
   const people = usePeople();
-  const [picking, setPicking] = useState(false);
   const items = useMemo(
     () =>
       people.map(person => ({
@@ -36,27 +34,16 @@ function PersonFilter({names, value, onChange}: PersonFilterProps) {
       })),
     [people, names],
   );
-  const chosen = items.find(({id}) => id === value);
   return (
-    <>
-      <Chip
-        icon="account-outline"
-        label={chosen?.name ?? t('staff.activity.everyone')}
-        onPress={() => setPicking(true)}
-      />
-      {picking && (
-        <Picker
-          title={t('staff.activity.person')}
-          items={items}
-          describe={({active}) => ({
-            value: active ? undefined : t('staff.removed'),
-          })}
-          noneLabel={t('staff.activity.everyone')}
-          onPick={person => onChange(person?.id)}
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </>
+    <PickerChip
+      title={t('staff.activity.person')}
+      icon="account-outline"
+      noneLabel={t('staff.activity.everyone')}
+      describe={({active}) => ({
+        value: active ? undefined : t('staff.removed'),
+      })}
+      {...{items, value, onChange}}
+    />
   );
 }
 

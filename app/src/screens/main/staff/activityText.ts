@@ -59,7 +59,7 @@ export function activityLines(
   if (kind === 'settings') {
     return keysOf(detail.after).map(key =>
       t('staff.activity.setting', {
-        name: t(`staff.activity.settings.${key}`),
+        name: t(`me.settings.names.${key}`),
         before: settingText(t, detail.before, key),
         after: settingText(t, detail.after, key),
       }),

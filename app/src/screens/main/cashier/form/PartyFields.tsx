@@ -118,7 +118,7 @@ export function PartyFields({draft}: {draft: CashDraft}) {
   }: Truckload) => {
     const dues =
       status === 'settled'
-        ? t('cashier.settled')
+        ? t('contacts.truckloads.settled')
         : t('sales.left', {amount: formatCents(leftCents)});
     return {
       subtitle: dates.day(arrivedAt),
