@@ -10,7 +10,6 @@ import {useTranslation} from 'react-i18next';
 import {Amount, Quantity} from '../../../components';
 import {useCanOpen, useNav} from '../../../navigation';
 import {useHeldRecords, useProduct, useToday} from '../../../store/hooks';
-import {useDates} from '../../../utils';
 import {orders} from '../contacts/order';
 import {ticketName, useBuyerName, useSource} from '../selling/sales/words';
 import {isBelowZero} from '../selling/stock/lotRows';
@@ -24,7 +23,7 @@ function TicketRow({ticket}: {ticket: LocalRecord<'ticket'>}) {
   return (
     <TileRow
       name={useBuyerName(ticket.customerId)}
-      note={`${ticketName(ticket, t)} · ${useDates().time(ticket.occurredAt)}`}
+      note={ticketName(ticket, t)}
       figure={<Amount size="body" cents={ticket.totalCents} />}
       onPress={() => navigation.navigate('Ticket', {id: ticket.id})}
     />
@@ -108,12 +107,12 @@ export function LargestAccounts({
 function LotRow({lot: {productId, truckloadId, qty}}: {lot: Lot}) {
   const navigation = useNav();
   const product = useProduct(productId);
-  const source = useSource(truckloadId);
+  const [whose] = useSource(truckloadId);
   return (
     product && (
       <TileRow
         name={product.name}
-        note={source.join(' · ')}
+        note={whose}
         figure={<Quantity size="body" qty={qty} unit={product.unit} />}
         onPress={() =>
           navigation.navigate('StockLog', {
