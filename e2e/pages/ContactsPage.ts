@@ -66,6 +66,8 @@ export class ContactsPage {
     for (const leftPx of [70, 100, 130, 160, 190]) {
       await touch('touchMove', leftPx);
     }
+    // The thumb rests before it lifts. After a fling, the browser would spend the next tap on stopping it.
+    await page.waitForTimeout(200);
     await input.send('Input.dispatchTouchEvent', {
       type: 'touchEnd',
       touchPoints: [],
