@@ -3,7 +3,6 @@ import {totalsAfter} from '../books/totals';
 import {nilId, statement} from '../db/sql';
 
 export type HeldLot = LotRef & {
-  truckloadLabel: string | null;
   qtyMilli: number;
   valueCents: number;
 };
@@ -22,17 +21,16 @@ export const selectHeld = statement<HeldLot>(`
     SELECT product_id, sum(own_milli) AS qty_milli, sum(own_cents) AS value_cents
     FROM ${totalsAfter('product_days', 'stall_id = $1', '$3::date')} GROUP BY product_id
   ), on_the_stall AS MATERIALIZED (
-    SELECT id, label FROM truckloads t
+    SELECT id FROM truckloads t
     WHERE stall_id = $1 AND CASE
       -- A sale may be dated before its truckload's arrival.
       WHEN arrived_at > $3 AND ${dayOfMove('min')} > $3 THEN false
       ELSE id IN (SELECT source_id FROM all_lots WHERE qty_milli <> 0) OR ${dayOfMove('max')} >= $2 END
   )
-  SELECT product_id AS "productId", truckload_id AS "truckloadId", label AS "truckloadLabel",
+  SELECT product_id AS "productId", truckload_id AS "truckloadId",
     l.qty_milli - coalesce(since.qty_milli, 0) AS "qtyMilli", l.value_cents - coalesce(since.value_cents, 0) AS "valueCents"
   FROM (
-    SELECT all_lots.*, t.label FROM all_lots LEFT JOIN on_the_stall t ON t.id = source_id
-    WHERE truckload_id IS NULL OR t.id IS NOT NULL OFFSET 0) l
+    SELECT * FROM all_lots WHERE truckload_id IS NULL OR source_id IN (SELECT id FROM on_the_stall) OFFSET 0) l
   LEFT JOIN (
     SELECT '${nilId}'::uuid AS source_id, * FROM own_since
     UNION ALL

@@ -1,6 +1,6 @@
 import type {endpoints, Unit} from '@steelyard/ledger';
 import {boundsOf} from '../../books/range';
-import {inSnapshot, statement} from '../../db/sql';
+import {inSnapshot, statement, type Db} from '../../db/sql';
 import type {Call} from '../../http/route';
 import {selectHeld} from '../../stock/held';
 import {fileName} from '../download';
@@ -10,31 +10,41 @@ import {readContext} from './context';
 import {recordSheets, type Names} from './recordSheets';
 import {stockSheet} from './stockSheet';
 
+type BooksCall = Call<typeof endpoints.exportBooks>;
+
 const selectNames = statement<{id: string; name: string; unit: Unit | null}>(`
   SELECT id, name, unit FROM products WHERE stall_id = $1
   UNION ALL SELECT id, name, NULL FROM contacts WHERE stall_id = $1
-  UNION ALL SELECT id, name, NULL FROM fund_accounts WHERE stall_id = $1`);
+  UNION ALL SELECT id, name, NULL FROM fund_accounts WHERE stall_id = $1
+  UNION ALL SELECT id, label, NULL FROM truckloads WHERE stall_id = $1`);
 
-export async function exportBooks(
-  call: Call<typeof endpoints.exportBooks>,
-): Promise<void> {
-  const {db, params, query, res} = call;
+/** All from one snapshot. The lots are for the last sheet, so the others needn't wait for them. */
+function readBooks(call: BooksCall) {
+  const {db, params, query} = call;
   const bounds = boundsOf(query);
-  const [context, named, contacts, held] = await inSnapshot(db, tx =>
-    Promise.all([
+  const send = (tx: Db) => ({
+    first: Promise.all([
       readContext(tx, call),
       selectNames(tx, params.stallId),
       selectContacts(tx, params.stallId, ...bounds),
-      selectHeld(tx, params.stallId, ...bounds),
     ]),
-  );
+    held: selectHeld(tx, params.stallId, ...bounds),
+  });
+  return new Promise<ReturnType<typeof send>>((resolve, reject) => {
+    inSnapshot(db, tx => {
+      const reads = send(tx);
+      resolve(reads);
+      return Promise.all([reads.first, reads.held]);
+    }).catch(reject);
+  });
+}
+
+export async function exportBooks(call: BooksCall): Promise<void> {
+  const {db, res} = call;
+  const {first, held} = await readBooks(call);
+  const [context, named, contacts] = await first;
   const {stall, say, period} = context;
   const names: Names = new Map(named.map(each => [each.id, each]));
-  for (const {truckloadId, truckloadLabel} of held) {
-    if (truckloadLabel !== null) {
-      names.set(truckloadId, {name: truckloadLabel, unit: null});
-    }
-  }
   await sendWorkbook(res, fileName(stall.name, say('books'), period), [
     contactSheet(contacts, say),
     ...recordSheets(db, context, names),

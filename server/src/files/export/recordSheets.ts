@@ -13,7 +13,7 @@ import {allFundPostings} from '../../statements/lines';
 import {sheetOf, type Column, type Sheet} from '../workbook';
 import type {ExportContext} from './context';
 
-/** Every contact, product and account, and the truckloads of the range, by id. */
+/** Every contact, product, truckload and account, by id. */
 export type Names = Map<string | null, {name: string; unit: Unit | null}>;
 
 interface RecordRow<Body> {

@@ -39,10 +39,10 @@ async function* tallies(
   db: Pool,
   {stall, range, cut}: ExportContext,
   names: Names,
-  held: HeldLot[],
+  held: Promise<HeldLot[]>,
 ) {
   const lots = new Map(
-    held.map(lot => [
+    (await held).map(lot => [
       lotKey(lot),
       {
         ...lot,
@@ -78,12 +78,16 @@ export function stockSheet(
   db: Pool,
   context: ExportContext,
   names: Names,
-  held: HeldLot[],
+  held: Promise<HeldLot[]>,
 ): Sheet {
   const {say} = context;
   return sheetOf(say('stock'), tallies(db, context, names, held), [
     [say('product'), 'text', lot => lot.name],
-    [say('truckload'), 'text', lot => lot.truckloadLabel ?? say('own')],
+    [
+      say('truckload'),
+      'text',
+      lot => names.get(lot.truckloadId)?.name ?? say('own'),
+    ],
     [say('unit'), 'word', lot => say(lot.unit!)],
     ...figures.map((figure): Column<Record<typeof figure, number>> => [
       say(figure),
