@@ -66,7 +66,7 @@ export function dialogWalks(words: Words, {staff}: Sample): Walk[] {
     [
       'StallSettings',
       {
-        commission: [fill(words.staff.activity.settings.commissionBps, '5')],
+        commission: [fill(words.me.settings.names.commissionBps, '5')],
         discard: [common.back],
       },
     ],

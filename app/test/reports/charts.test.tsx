@@ -11,7 +11,10 @@ import {Chart} from '../../src/screens/main/reports/charts/Chart';
 import '../../src/screens/main/reports/charts/Drawing';
 import {seriesColors} from '../../src/theme';
 
-const days = ['01-06', '01-07'];
+// ECharts has asked for one more frame, which must not come after Jest has cleared up.
+afterAll(() => new Promise(requestAnimationFrame));
+
+const days = ['6 Jan', '7 Jan'];
 const names = ['__proto__', '<b>{a|b}'];
 
 async function draw(shape, labels) {
