@@ -14,6 +14,7 @@ export const sales = {
   noneThen: 'No tickets on these days',
   noneHint: 'The round button at the bottom left writes one.',
   noMatch: 'No ticket matches',
+  whichCustomer: 'Choose a customer above',
   searchAllDays: 'Search all days',
 
   recent: 'Recent customers',

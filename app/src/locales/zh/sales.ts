@@ -15,6 +15,7 @@ export const sales: Chinese['sales'] = {
   noneThen: '这些天没有销售单',
   noneHint: '点左下角的圆形按钮开单。',
   noMatch: '没有符合的销售单',
+  whichCustomer: '请在上面选一位客户',
   searchAllDays: '在全部日期里找',
 
   recent: '最近客户',

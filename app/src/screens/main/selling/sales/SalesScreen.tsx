@@ -128,7 +128,9 @@ export default function SalesScreen() {
           query || status ? (
             <Empty
               icon="magnify"
-              title={t('sales.noMatch')}
+              title={t(
+                tickets.suggested[0] ? 'sales.whichCustomer' : 'sales.noMatch',
+              )}
               action={
                 range.from !== undefined && {
                   label: t('sales.searchAllDays'),
