@@ -4,6 +4,7 @@ import {
   arrange,
   tilesOf,
 } from '../../src/screens/main/selling/sales/draft/tiles';
+import {search} from '../../src/utils/search';
 
 const today = '2027-01-07';
 const own = productId => ({productId, truckloadId: null});
@@ -89,4 +90,19 @@ describe('the tiles', () => {
   test('keep their places between tickets, and a newcomer takes that of the stalest', () => {
     expect(letters(after('ldkc', after('kc')))).toBe('kcbdefghlija');
   });
+});
+
+test("a truckload that has sold out stands before the stall's own empty lot, in a search too", () => {
+  const tiles = tilesFor([
+    {productId: 'pear', truckloadId: 'open', qty: '0'},
+    {...own('plum'), qty: '5'},
+  ]);
+  const order = arrange(tiles, [], new Intl.Collator('en').compare);
+  expect(order).toEqual(['plum/own', 'pear/open', 'pear/own']);
+  expect(
+    search(
+      order.map(id => tiles.get(id)),
+      'pea',
+    ).map(({id}) => id),
+  ).toEqual(['pear/open', 'pear/own']);
 });

@@ -64,8 +64,13 @@ export function arrange(
   earlier: readonly string[] = [],
 ): string[] {
   const sold = tickets.filter(stands).flatMap(({lines}) => lines.map(lotKey));
+  // What is sold beyond a truckload is most likely the consignor's too, so its tile stands before the stall's own.
+  const ownAndEmpty = ({truckloadId, qty}: Tile) =>
+    Number(!truckloadId && qty === '0');
   const byName = [...tiles.values()]
-    .sort((a, b) => compareNames(a.name, b.name))
+    .sort(
+      (a, b) => compareNames(a.name, b.name) || ownAndEmpty(a) - ownAndEmpty(b),
+    )
     .map(({id}) => id);
   const onSale = (id: string) => (tiles.get(id)?.qty ?? '0') !== '0';
   const ranked = [
