@@ -188,6 +188,25 @@ test('a weighed line from a truckload warns beyond stock, and is paid into two a
   ]);
 });
 
+test('the open line shows its total, with the keypad and Save in view on a small phone', async ({
+  stall,
+  owner,
+  page,
+}) => {
+  await stockCabbage(stall);
+  await page.setViewportSize({width: 360, height: 640});
+  const sales = new SalesPage(owner);
+  await sales.newTicket();
+  await sales.addLine({product: 'Cabbage', qty: '30', price: '2.5'});
+  for (const part of [
+    owner.text('Line total 75.00'),
+    sales.keypad,
+    owner.button('Save'),
+  ]) {
+    await expect(part).toBeInViewport({ratio: 1});
+  }
+});
+
 test("the price starts at the customer's last, else at the lot's last", async ({
   stall,
   owner,

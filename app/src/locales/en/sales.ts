@@ -45,6 +45,7 @@ export const sales = {
     tare: 'Tare each',
   },
   weigh: 'Weigh',
+  lineTotal: 'Line total {{amount}}',
   net: 'Net {{quantity}}, for {{amount}}',
   inStock: '{{stock}} in stock',
   beyondStock: 'Only {{stock}} in stock',

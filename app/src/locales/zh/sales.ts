@@ -44,6 +44,7 @@ export const sales: Chinese['sales'] = {
     tare: '每件皮重',
   },
   weigh: '过磅',
+  lineTotal: '金额 {{amount}}',
   net: '净重 {{quantity}}，金额 {{amount}}',
   inStock: '库存 {{stock}}',
   beyondStock: '库存只有 {{stock}}',

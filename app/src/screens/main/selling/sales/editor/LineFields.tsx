@@ -67,14 +67,12 @@ export function LineFields({index, ...pad}: PadProps & {index: number}) {
           />
         ))}
       </Row>
-      {line.weighed && product && (
-        <Text size="small" bold>
-          {t('sales.net', {
-            quantity: quantityText(toQty(qtyMilliOf(line)), product.unit, t),
-            amount: formatCents(lineCentsOf(line)),
-          })}
-        </Text>
-      )}
+      <Text size="small" bold align="right">
+        {t(line.weighed ? 'sales.net' : 'sales.lineTotal', {
+          quantity: quantityText(toQty(qtyMilliOf(line)), product?.unit, t),
+          amount: formatCents(lineCentsOf(line)),
+        })}
+      </Text>
     </>
   );
 }
