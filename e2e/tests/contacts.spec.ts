@@ -20,7 +20,7 @@ test('customers say who owes what and for how long, and can be searched and sort
   const contacts = new ContactsPage(owner);
   await contacts.open();
   await expect(contacts.rows).toHaveText([
-    /陈姐.*10\.00Paid ahead/,
+    /陈姐.*-10\.00Paid ahead/,
     /老王.*200\.00Owes us · 1 day/,
     /张记饭店.*60\.00Owes us · 12 days/,
   ]);

@@ -11,7 +11,7 @@ const tones = {
   clear: 'muted',
 } as const;
 
-/** The amount, and in words who owes whom and for how long. */
+/** The balance with its sign, and in words who owes whom and for how long. */
 export function ContactBalance({
   contact,
   large,
@@ -37,7 +37,7 @@ export function ContactBalance({
   return (
     <>
       <Amount
-        cents={Math.abs(balanceCents)}
+        cents={balanceCents}
         tone={tones[standing]}
         size={large ? 'figure' : 'title'}
       />
