@@ -82,6 +82,17 @@ test('a purchase names its faults, keeps what was typed, and takes a new supplie
     .toMatchObject({items: [{totalCents: 1400, truckloadId: null}]});
 });
 
+test('a stock keeper who may not add a supplier is told that an Owner must', async ({
+  member,
+}) => {
+  const keeper = await member('stock');
+  await new PurchasingPage(keeper).newPurchase();
+  await keeper.row('Supplier:').click();
+  await keeper.dialog.getByRole('searchbox').fill('New farm');
+  await expect(keeper.text('an Owner must add it')).toBeVisible();
+  await expect(keeper.row('Add a supplier')).toBeHidden();
+});
+
 test('a weighed consignment is followed on its truckload’s page until it is settled', async ({
   stall,
   owner,

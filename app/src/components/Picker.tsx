@@ -27,7 +27,7 @@ export interface PickerChoices<Item> {
   describe?: (item: Item) => Partial<ListRowProps>;
   /** A first row that picks nobody, such as "Walk-in". */
   noneLabel?: string;
-  /** A row that adds what wasn't found. It is given what was typed. */
+  /** A row that adds what wasn't found. It is given what was typed. False where that is left to an Owner. */
   add?: {label: string; onPress: (typed: string) => void} | false;
 }
 
@@ -161,6 +161,7 @@ export function Picker<Item extends Pickable>({
         ListEmptyComponent={
           <Text tone="muted" align="center" style={styles.nothing}>
             {t(query ? 'common.noMatch' : 'common.nothingToChoose')}
+            {add === false && `\n${t('common.ownerAdds')}`}
           </Text>
         }
       />

@@ -32,6 +32,7 @@ export const common = {
   searchHint: 'Name, phone or pinyin initials',
   searchNameHint: 'Name or pinyin initials',
   noMatch: 'Nothing matches. Try fewer letters.',
+  ownerAdds: 'If the name is new, an Owner must add it.',
   nothingToChoose: 'There is nothing to choose from yet.',
   loading: 'Loading',
   notLoaded: 'This could not be loaded',

@@ -34,6 +34,7 @@ export const common: Chinese['common'] = {
   searchHint: '名称、电话或拼音首字母',
   searchNameHint: '名称或拼音首字母',
   noMatch: '没有找到，少输几个字试试。',
+  ownerAdds: '新的名字要请老板添加。',
   nothingToChoose: '还没有可选的内容。',
   loading: '加载中',
   notLoaded: '没能加载',
