@@ -97,6 +97,22 @@ test('an empty stall is guided through its first steps, until goods arrive', asy
   await expect(owner.text('Set up your stall')).toBeHidden();
 });
 
+test('Home counts no customer in credit among those who owe', async ({
+  stall,
+  owner,
+}) => {
+  const {sell} = await stockCabbage(stall);
+  await sell();
+  const {id} = await stall.create('/contacts', {
+    kind: 'customer',
+    name: 'Zhao',
+  });
+  await stall.create('/openings', {contactId: id, amountCents: -2500});
+  await expect(owner.row('Outstanding receivables')).toContainText(
+    /35\.00\s*1 customer · .*25\.00/,
+  );
+});
+
 test('Home counts a ticket that was written with no signal', async ({
   stall,
   owner,

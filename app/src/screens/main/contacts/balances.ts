@@ -28,5 +28,6 @@ export function totalsOf(contacts: readonly Contact[]) {
       sum(balances.filter(cents => cents < 0 !== netCents < 0)),
     ),
     withBalance: balances.length,
+    aboveZero: balances.filter(cents => cents > 0).length,
   };
 }

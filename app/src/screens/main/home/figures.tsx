@@ -51,7 +51,7 @@ export function ReceivablesTile() {
   const openTab = useOpenTab();
   const customers = useContacts('customer');
   const tickets = useHeldRecords('ticket');
-  const {netCents, offsetCents, withBalance} = useMemo(
+  const {netCents, offsetCents, aboveZero} = useMemo(
     () => totalsOf(customers),
     [customers],
   );
@@ -65,7 +65,7 @@ export function ReceivablesTile() {
       title={t('home.receivables')}
       figure={formatCents(netCents)}
       notes={[
-        t('home.customers', {count: withBalance}),
+        t('home.customers', {count: aboveZero}),
         offsetCents > 0 &&
           t('contacts.afterOffset', {amount: formatCents(offsetCents)}),
         walkInCents > 0 &&
