@@ -108,6 +108,27 @@ test('renaming an account leaves it inactive if another device has just made it 
     .toMatchObject({name: 'Old wallet', active: false});
 });
 
+test("an owner's account funds the drawer and a payment without a warning", async ({
+  owner,
+  stall,
+}) => {
+  await stall.create('/fund-accounts', {name: 'Purse', kind: 'owner'});
+  const cashier = new CashierPage(owner);
+  await cashier.newTransfer('Purse', 'Cash');
+  await cashier.save('1000');
+  await expect(cashier.account('Purse')).toContainText('-1,000.00');
+  await expect(owner.text(/below zero/i)).toHaveCount(0);
+
+  await cashier.account('Purse').click();
+  await expect(owner.text('The Owner has put in more')).toBeVisible();
+
+  await cashier.newPayment({category: 'Daily expense'});
+  await owner.fill({Amount: '2000'});
+  await expect(owner.text('This takes Cash below zero')).toBeVisible();
+  await owner.choose('Paid from', 'Purse');
+  await expect(owner.text(/below zero/i)).toHaveCount(0);
+});
+
 test('money is recorded offline, and a transfer that the books refuse is corrected', async ({
   member,
   stall,

@@ -18,6 +18,6 @@ export const funds = {
   negative: 'Below zero',
   negativeHint:
     'More has left this account than came in. Look for a missing receipt, transfer or opening balance.',
-  ownerPutIn: 'Below zero: the Owner has put in more than they took out.',
+  ownerPutIn: 'The Owner has put in more than they took out.',
   transfer: 'Transfer from here',
 };

@@ -20,6 +20,6 @@ export const funds: Chinese['funds'] = {
   negative: '余额为负',
   negativeHint:
     '这个账户的支出多于收入。请检查是否漏记了收款、转账或期初余额。',
-  ownerPutIn: '余额为负：老板垫付的多于收走的。',
+  ownerPutIn: '老板垫付的多于收走的。',
   transfer: '从此账户转出',
 };

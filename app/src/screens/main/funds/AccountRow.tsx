@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Amount, Badge, ListRow} from '../../../components';
 import {useNav, useOpenedId} from '../../../navigation';
 import {SyncMark} from '../sync';
+import {isOverdrawn} from './accounts';
 
 const icons = {
   cash: 'cash',
@@ -16,6 +17,7 @@ export function AccountRow({account}: {account: Local<FundAccount>}) {
   const navigation = useNav();
   const openedId = useOpenedId();
   const {id, name, kind, balanceCents} = account;
+  const overdrawn = isOverdrawn(account, balanceCents ?? 0);
   const kindName = t(`accountKinds.${kind}`);
   const named = {
     icon: icons[kind],
@@ -34,8 +36,11 @@ export function AccountRow({account}: {account: Local<FundAccount>}) {
           onPress={() => navigation.navigate('AccountStatement', {id})}
           right={
             <>
-              <Amount cents={balanceCents} />
-              {balanceCents < 0 && (
+              <Amount
+                cents={balanceCents}
+                tone={overdrawn ? 'error' : 'text'}
+              />
+              {overdrawn && (
                 <Badge
                   tone="error"
                   icon="alert-outline"

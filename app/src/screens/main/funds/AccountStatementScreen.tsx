@@ -8,11 +8,13 @@ import {
   NoPermission,
   Notice,
   Screen,
+  Text,
 } from '../../../components';
 import {useCanOpen, type RouteProps} from '../../../navigation';
 import {useAccount} from '../../../store/hooks';
 import {Statement} from '../contacts/statement/Statement';
 import {SyncBadge} from '../sync';
+import {isOverdrawn} from './accounts';
 
 export default function AccountStatementScreen({
   route,
@@ -32,7 +34,8 @@ export default function AccountStatementScreen({
       </Screen>
     );
   }
-  const {id, name, kind, active, balanceCents, sync} = account;
+  const {id, name, active, balanceCents, sync} = account;
+  const overdrawn = isOverdrawn(account, balanceCents);
   return (
     <Statement
       subject={{kind: 'fund', id, name}}
@@ -65,14 +68,18 @@ export default function AccountStatementScreen({
             {!active && <Badge label={t('funds.inactive')} />}
           </>
         }>
-        <Amount size="figure" cents={balanceCents} />
-        {balanceCents < 0 && (
-          <Notice
-            tone="warning"
-            message={t(
-              kind === 'owner' ? 'funds.ownerPutIn' : 'funds.negativeHint',
-            )}
-          />
+        <Amount
+          size="figure"
+          cents={balanceCents}
+          tone={overdrawn ? 'error' : 'text'}
+        />
+        {overdrawn && (
+          <Notice tone="warning" message={t('funds.negativeHint')} />
+        )}
+        {balanceCents < 0 && !overdrawn && (
+          <Text size="small" tone="muted">
+            {t('funds.ownerPutIn')}
+          </Text>
         )}
       </Card>
     </Statement>

@@ -24,6 +24,10 @@ export const balanceAfter = (
 export const totalCents = (accounts: readonly Account[]): number =>
   sum(accounts.map(({balanceCents = 0}) => balanceCents));
 
+/** An owner's account funds the others, so it may stand below zero. */
+export const isOverdrawn = ({kind}: Account, balanceCents: number): boolean =>
+  balanceCents < 0 && kind !== 'owner';
+
 /** Whether the server would refuse this transfer. A count since has already found the money gone. */
 export function lacksFunds(
   from: Account | undefined,

@@ -11,7 +11,7 @@ import {
   useShortList,
 } from '../../../../components';
 import {useDates} from '../../../../utils';
-import {balanceAfter} from '../../funds/accounts';
+import {balanceAfter, isOverdrawn} from '../../funds/accounts';
 import {ticketName} from '../../selling/sales/words';
 import {SyncMark} from '../../sync';
 import {sharesOf} from '../debts';
@@ -88,7 +88,7 @@ export function Outcome({draft}: {draft: CashDraft}) {
   }
   return (
     <>
-      {account && afterCents < 0 && (
+      {account && isOverdrawn(account, afterCents) && (
         <Notice
           tone="warning"
           message={t('cashier.overdraws', {
