@@ -3,6 +3,7 @@ import {CashierPage} from '../pages/CashierPage';
 import {RecordPage} from '../pages/RecordPage';
 import {SettlementPage} from '../pages/SettlementPage';
 import {expect, test} from '../support/fixtures';
+import {stockCabbage} from '../support/stockCabbage';
 import type {TestStall} from '../support/TestStall';
 import {Till} from '../support/Till';
 
@@ -50,6 +51,39 @@ test('check 7: 990.00 counted against 1,000.00 shows 10.00 short, and closing sa
   await owner.row('Short by 10.00').click();
   await owner.press('Print again');
   await expect(owner.printed).toContainText('REPRINT');
+});
+
+test("the lists' totals and what voids moved back add up to the settlement's figures", async ({
+  owner,
+  stall,
+}) => {
+  const {sell, cashId} = await stockCabbage(stall);
+  const pay = (amountCents: number) =>
+    stall.create('/cash-entries', {
+      category: 'daily',
+      fromAccountId: cashId,
+      amountCents,
+    });
+  await sell(6000);
+  await pay(2600);
+  const reason = 'Twice';
+  await stall.create(`/tickets/${await sell(5000)}/void`, {reason});
+  await stall.create(`/cash-entries/${(await pay(700)).id}/void`, {reason});
+
+  for (const [segment, total] of [
+    ['Receipts', 'Received60.00'],
+    ['Payments', 'Paid out26.00'],
+  ] as const) {
+    await new CashierPage(owner).open(segment);
+    await expect(owner.screen).toContainText(
+      RegExp(`${total}Not in this total: 50.00 received, .*: 7.00 paid out, `),
+    );
+  }
+  const settlement = new SettlementPage(owner);
+  await settlement.open();
+  await expect(settlement.account('Cash')).toContainText(
+    'Receipts117.00Payments-83.00Transfers0.00Expected34.00',
+  );
 });
 
 test('a close is refused offline, sends the queue first, and is refused again when an expected figure has changed', async ({

@@ -24,6 +24,12 @@ export const cashier = {
   noDebtMatchesHint:
     'Try pinyin initials or the slip code. The round button takes money paid ahead.',
   history: {receipt: 'Received', payment: 'Paid out', transfer: 'History'},
+  reversed: {
+    receipt:
+      'Not in this total: {{amount}} received, then paid back by voids. Settlement counts it in both receipts and payments.',
+    payment:
+      'Not in this total: {{amount}} paid out, then taken back by voids. Settlement counts it in both receipts and payments.',
+  },
   anyone: 'Anyone',
   lookUp: 'Look up by contact',
   partial: 'No connection. Only what this device holds is listed.',

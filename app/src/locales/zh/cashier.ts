@@ -21,6 +21,12 @@ export const cashier: Chinese['cashier'] = {
   noDebtMatches: '没有找到欠款',
   noDebtMatchesHint: '试试拼音首字母或小票码。预收款请点圆形按钮。',
   history: {receipt: '收款记录', payment: '付款记录', transfer: '转账记录'},
+  reversed: {
+    receipt:
+      '合计不含收款后因作废退回的 {{amount}}。交账时，收款和付款各计一次。',
+    payment:
+      '合计不含付款后因作废收回的 {{amount}}。交账时，收款和付款各计一次。',
+  },
   anyone: '所有人',
   lookUp: '按往来对象查询',
   partial: '没有网络，只列出本机已有的记录。',

@@ -18,8 +18,9 @@ import {useOpenedId} from '../../../../navigation';
 import {useContacts, useRecords, useToday} from '../../../../store/hooks';
 import {space} from '../../../../theme';
 import type {DayRange} from '../../../../utils';
-import {categoriesOf, standingCents} from '../entries';
+import {categoriesOf, isWhole, standingCents} from '../entries';
 import {EntryRow} from './EntryRow';
+import {Reversed} from './Reversed';
 
 const icons = {
   receipt: 'cash-plus',
@@ -47,17 +48,18 @@ export function EntryList({
   const [contactId, setContactId] = useState<string>();
   const [category, setCategory] = useState<CashCategory>();
   const range = days ?? {from: today, to: today};
+  const listed = {
+    from: range.from,
+    // What is entered for the next day after the close is listed with today's.
+    to: range.to === today ? undefined : range.to,
+  };
   const entries = useRecords('cashEntry', {
     kind,
     category,
     contactId,
-    from: range.from,
-    // What is entered for the next day after the close is listed with today's.
-    to: range.to === today ? undefined : range.to,
+    ...listed,
   });
-  const {items, hasMore, partial, loadingMore, error} = entries;
-  const isWhole =
-    items.length > 0 && !(hasMore || partial || loadingMore || error);
+  const {items, partial} = entries;
 
   const lookUp = (picked?: string) => {
     setContactId(picked);
@@ -111,10 +113,16 @@ export function EntryList({
           <View>
             <Row style={styles.heading}>
               <SectionTitle>{t(`cashier.history.${kind}`)}</SectionTitle>
-              {isWhole && !isTransfer && (
+              {!isTransfer && items.length > 0 && isWhole(entries) && (
                 <Amount cents={standingCents(items)} />
               )}
             </Row>
+            {!(isTransfer || category || contactId) && (
+              <>
+                <Reversed kind="receipt" days={listed} />
+                <Reversed kind="payment" days={listed} />
+              </>
+            )}
             {filters}
           </View>
           {partial && <Notice message={t('cashier.partial')} />}
