@@ -50,7 +50,7 @@ export class SignInPage {
 
   async createStall(name: string, city: string): Promise<void> {
     await this.app.press('New stall');
-    await this.app.fill({'Stall name': name, City: city});
+    await this.app.fill({'Stall name': name, 'City (optional)': city});
     await this.app.press('Create stall');
     await this.app.button(`${name}, switch stall`).waitFor();
   }

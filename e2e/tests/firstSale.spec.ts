@@ -18,7 +18,7 @@ test('a new user opens a stall, buys, sells and receives, and the books agree', 
   const [sales, cashier] = [new SalesPage(app), new CashierPage(app)];
   await page.goto('/');
   await signIn.signIn(`${randomUUID().slice(0, 8)}@example.com`);
-  await signIn.createStall('North Stall', 'Beijing');
+  await signIn.createStall('North Stall', '');
 
   await stock.open('Products');
   await app.press('Add a product');

@@ -30,7 +30,7 @@ export const stalls = {
   switchFrom: '{{name}}, switch stall',
   new: 'New stall',
   name: 'Stall name',
-  city: 'City',
+  city: 'City (optional)',
   create: 'Create stall',
   current: 'Open now',
   none: 'No stall yet',

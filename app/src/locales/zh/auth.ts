@@ -30,7 +30,7 @@ export const stalls: Chinese['stalls'] = {
   switchFrom: '{{name}}，切换档口',
   new: '新建档口',
   name: '档口名称',
-  city: '城市',
+  city: '城市（选填）',
   create: '创建档口',
   current: '当前',
   none: '还没有档口',
