@@ -102,8 +102,12 @@ function postTask(
   }
 }
 
-/** A long group is stored in slices, so that the database works on one while the next is posted. */
-const tasksPerSlice = 125;
+/**
+ * A long group is stored in slices, so that the database works on one while the next is
+ * posted. The first is short, to start it soon. Each next is twice as long, since every
+ * slice writes the same balances and totals again.
+ */
+const tasksInFirstSlice = 72;
 
 /** Posts tasks in order, and commits. A refused one leaves the others alone. */
 export async function postGroup(
@@ -118,9 +122,9 @@ export async function postGroup(
   const hashOf = (id: string) => known.get(id)!.requestHash;
   const results: Result[] = [];
   let saving: Promise<unknown> | undefined;
-  for (let at = 0; at < tasks.length; at += tasksPerSlice) {
+  while (results.length < tasks.length) {
     const slice = tasks
-      .slice(at, at + tasksPerSlice)
+      .slice(results.length, 2 * results.length + tasksInFirstSlice)
       .map(task =>
         postTask({books, partner, now, author: task.author}, task, known, log),
       );
@@ -136,17 +140,16 @@ export async function postGroup(
   const taken = tasks.filter(
     (_task, index) => !(results[index] instanceof Refusal),
   );
-  const [replyTo] = await Promise.all([
-    readReplies(tx, stallId, taken, entriesIn(books, results)),
-    commit(),
-    // If the writes fail, these fail too, but only the writes' error says why.
-  ]).finally(() => saving);
-  return {
-    stalls: touched.map(each => each.stall),
-    outcomes: results.map((result, index) =>
+  const outcomesBy = (replyTo: (task: Task) => unknown) =>
+    results.map((result, index): Outcome =>
       result instanceof Refusal
         ? result
         : {status: result.length > 0 ? 201 : 200, body: replyTo(tasks[index]!)},
-    ),
-  };
+    );
+  const [outcomes] = await Promise.all([
+    readReplies(tx, stallId, taken, entriesIn(books, results)).then(outcomesBy),
+    commit(),
+    // If the writes fail, these fail too, but only the writes' error says why.
+  ]).finally(() => saving);
+  return {stalls: touched.map(each => each.stall), outcomes};
 }
