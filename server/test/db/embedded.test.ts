@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {openStall} from '@steelyard/dev';
-import {keepUp} from '../../src/db/embedded/upkeep';
+import {checkpointIfDue, vacuumIfDue} from '../../src/db/embedded/upkeep';
 import {verify} from '../../src/verify/verify';
 import {describeOnEmbedded, ok, startTestServer, testFolder} from '../support';
 import {quiet} from '../support/databases';
@@ -59,7 +59,8 @@ describeOnEmbedded('the embedded database in a folder', () => {
     await server.db.query(
       `SELECT pg_stat_force_next_flush(), pg_logical_emit_message(true, 'filler', repeat('x', 20000000))`,
     );
-    await keepUp(server.db);
+    await vacuumIfDue(server.db);
+    await checkpointIfDue(server.db);
     const {rows} = await server.db.query(
       `SELECT vacuum_count, pg_current_wal_insert_lsn() - redo_lsn AS log_bytes
        FROM pg_stat_user_tables, pg_control_checkpoint() WHERE relname = 'records'`,

@@ -1,7 +1,6 @@
 import {join} from 'node:path';
 import type {Logger} from 'pino';
 import {Failure, reasonOf} from '../../failure';
-import {repeat} from '../../repeat';
 import {createPool, type Database} from '../pool';
 import {DirectEngine, type Engine} from './engine';
 import {databaseFolder, lockDataDir} from './folder';
@@ -55,11 +54,7 @@ export async function openEmbedded(
       },
       log,
     );
-    const stopUpkeep = repeat(
-      10_000,
-      () => keepUp(pool),
-      error => log.error(`The database's upkeep failed: ${reasonOf(error)}`),
-    );
+    const stopUpkeep = keepUp(pool, log);
     return {
       pool,
       embedded: true,

@@ -1,4 +1,7 @@
 import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import {reasonOf} from '../../failure';
+import {repeat} from '../../repeat';
 import {statement, type Db} from '../sql';
 
 const longLog = statement(`
@@ -16,10 +19,20 @@ export async function checkpointIfDue(db: Db): Promise<void> {
   }
 }
 
-/** What a PostgreSQL server's background processes do. Requests get a turn between tables. */
-export async function keepUp(pool: Pool): Promise<void> {
+/** Requests get a turn between tables. */
+export async function vacuumIfDue(pool: Pool): Promise<void> {
   for (const {name} of await wornTables(pool)) {
     await pool.query(`VACUUM (ANALYZE) ${name}`);
   }
-  await checkpointIfDue(pool);
+}
+
+/** What a PostgreSQL server's background processes do. Returns what stops it. */
+export function keepUp(pool: Pool, log: Logger): () => Promise<unknown> {
+  const report = (error: unknown) =>
+    log.error(`The database's upkeep failed: ${reasonOf(error)}`);
+  const stops = [
+    repeat(60_000, () => vacuumIfDue(pool), report),
+    repeat(10_000, () => checkpointIfDue(pool), report),
+  ];
+  return () => Promise.all(stops.map(stop => stop()));
 }
