@@ -9,9 +9,8 @@ interface Cost {
 const cost: Cost = {N: 2 ** 17, r: 8, p: 1};
 const keyBytes = 32;
 
-// A hash holds 128 MB and one of Node's four pool threads, which files and gzip
-// need too. So two run at a time and the rest wait their turn.
-const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+// A hash holds 128 MiB, nearly as much as the rest of the server. So they take turns.
+let lastTurn: Promise<unknown> = Promise.resolve();
 
 function derive(
   password: string,
@@ -19,17 +18,15 @@ function derive(
   {N, r, p}: Cost,
 ): Promise<Buffer> {
   const options = {N, r, p, maxmem: 256 * N * r};
-  const derived = lanes
-    .shift()!
-    .then(
-      () =>
-        new Promise<Buffer>((resolve, reject) =>
-          scrypt(password, salt, keyBytes, options, (error, key) =>
-            error ? reject(error) : resolve(key),
-          ),
+  const derived = lastTurn.then(
+    () =>
+      new Promise<Buffer>((resolve, reject) =>
+        scrypt(password, salt, keyBytes, options, (error, key) =>
+          error ? reject(error) : resolve(key),
         ),
-    );
-  lanes.push(Promise.allSettled([derived]));
+      ),
+  );
+  lastTurn = Promise.allSettled([derived]);
   return derived;
 }
 
