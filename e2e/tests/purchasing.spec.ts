@@ -294,7 +294,7 @@ test('purchases are looked up by product, supplier and date', async ({
   await owner.press('All products');
   await owner.row('Cabbage').click();
   await expect(found).toHaveCount(3);
-  await owner.press('All suppliers');
+  await owner.press('From anyone');
   await owner.row('Supplier A').click();
   await expect(found).toHaveCount(2);
   await owner.press('All days');

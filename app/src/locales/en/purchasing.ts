@@ -9,7 +9,7 @@ export const purchasing = {
     'The round button books in goods that you bought, or that you sell for a consignor.',
   noMatch: 'No purchase matches',
   source: 'Supplier or consignor',
-  allSources: 'All suppliers',
+  allSources: 'From anyone',
 
   label: 'Truckload label',
   labelExample: 'Such as the number plate',
