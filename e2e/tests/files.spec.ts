@@ -142,10 +142,10 @@ test('an Owner exports the books, where a name such as =1+1 stays text', async (
   await page.goto('/me/export');
   const books = await sheetsOf(await owner.download('Export spreadsheet'));
   expect(Object.keys(books)).toEqual([
-    'Contacts',
     'Tickets',
     'Purchases',
     'Cash entries',
+    'Contacts',
     'Stock',
   ]);
   expect(books.Tickets).toContainEqual(

@@ -42,7 +42,7 @@ export interface Sheet {
 
 export function sheetOf<Row>(
   name: string,
-  chunks: AsyncIterable<Row[]> | Iterable<Row[]>,
+  chunks: AsyncIterable<Row[]> | Iterable<Row[] | Promise<Row[]>>,
   columns: Column<Row>[],
 ): Sheet {
   async function* values() {

@@ -22,10 +22,10 @@ stallCase(
     await tradeTwoDays(s);
     const books = await download(s, `/books?from=${jan(6)}&to=${jan(7)}`);
     expect(Object.keys(books)).toEqual([
-      'Contacts',
       'Tickets',
       'Purchases',
       'Cash entries',
+      'Contacts',
       'Stock',
     ]);
     expect(

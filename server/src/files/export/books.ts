@@ -18,7 +18,7 @@ const selectNames = statement<{id: string; name: string; unit: Unit | null}>(`
   UNION ALL SELECT id, name, NULL FROM fund_accounts WHERE stall_id = $1
   UNION ALL SELECT id, label, NULL FROM truckloads WHERE stall_id = $1`);
 
-/** All from one snapshot. The lots are for the last sheet, so the others needn't wait for them. */
+/** All from one snapshot. Balances and lots are for the last sheets, so the others needn't wait for them. */
 function readBooks(call: BooksCall) {
   const {db, params, query} = call;
   const bounds = boundsOf(query);
@@ -26,28 +26,28 @@ function readBooks(call: BooksCall) {
     first: Promise.all([
       readContext(tx, call),
       selectNames(tx, params.stallId),
-      selectContacts(tx, params.stallId, ...bounds),
     ]),
+    contacts: selectContacts(tx, params.stallId, ...bounds),
     held: selectHeld(tx, params.stallId, ...bounds),
   });
   return new Promise<ReturnType<typeof send>>((resolve, reject) => {
     inSnapshot(db, tx => {
       const reads = send(tx);
       resolve(reads);
-      return Promise.all([reads.first, reads.held]);
+      return Promise.all(Object.values(reads));
     }).catch(reject);
   });
 }
 
 export async function exportBooks(call: BooksCall): Promise<void> {
   const {db, res} = call;
-  const {first, held} = await readBooks(call);
-  const [context, named, contacts] = await first;
+  const {first, contacts, held} = await readBooks(call);
+  const [context, named] = await first;
   const {stall, say, period} = context;
   const names: Names = new Map(named.map(each => [each.id, each]));
   await sendWorkbook(res, fileName(stall.name, say('books'), period), [
-    contactSheet(contacts, say),
     ...recordSheets(db, context, names),
+    contactSheet(contacts, say),
     stockSheet(db, context, names, held),
   ]);
 }

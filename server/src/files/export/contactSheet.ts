@@ -35,7 +35,7 @@ const closingCents = (row: ContactRow) =>
 const openingCents = (row: ContactRow) =>
   closingCents(row) - balanceSign(row.kind) * row.duringCents;
 
-export const contactSheet = (contacts: ContactRow[], say: Words) =>
+export const contactSheet = (contacts: Promise<ContactRow[]>, say: Words) =>
   sheetOf(
     say('contacts'),
     [contacts],
