@@ -1,5 +1,5 @@
 // Keeps a small backup made by this release, and what its books show, for every later release to open.
-import {writeFileSync} from 'node:fs';
+import {existsSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {ok, seedSample, startStandIn} from '@steelyard/dev';
 import {backUp} from '@steelyard/server';
@@ -8,6 +8,11 @@ import {version} from '../package.json';
 const name = join(__dirname, '../dev/releases', version);
 
 async function main() {
+  if (existsSync(`${name}.json`)) {
+    throw new Error(
+      `Release ${version} already has its backup, which must stay as it is.`,
+    );
+  }
   const standIn = await startStandIn();
   standIn.clock.set('2027-01-07T09:00:00+08:00');
   const {stall, staff, logins} = await seedSample(standIn, {
