@@ -1,11 +1,7 @@
-import type {Page} from '@playwright/test';
 import {ok} from '@steelyard/dev';
 import {SignInPage} from '../pages/SignInPage';
 import {expect, test} from '../support/fixtures';
-
-/** Everything that the browser keeps for the app. */
-const storedIn = async (page: Page) =>
-  JSON.stringify(await page.context().storageState({indexedDB: true}));
+import {storedIn} from '../support/storedIn';
 
 test('check 9: a user with only the sales role sees no Cashier tab and no reports', async ({
   owner,

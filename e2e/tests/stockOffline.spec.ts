@@ -5,6 +5,7 @@ import {StockPage} from '../pages/StockPage';
 import {SyncPage} from '../pages/SyncPage';
 import {expect, test} from '../support/fixtures';
 import {stockCabbage} from '../support/stockCabbage';
+import {storedIn} from '../support/storedIn';
 
 test('a new product, its purchase and its count are written with no signal, and posted later', async ({
   stall,
@@ -125,6 +126,7 @@ test('a half-typed stocktake outlasts the app, and is compared with the books as
   await stock.field('Cabbage').fill('98');
   await owner.press('Rotten');
   await expect(owner.text('-2 jin')).toBeVisible();
+  await expect.poll(() => storedIn(page)).toContain('"note":"Rotten"');
   page.on('dialog', leaving => leaving.accept());
   await page.goto('/');
   await cabbage.sell();
@@ -158,6 +160,8 @@ test('a half-typed purchase outlasts the app, and one that was discarded does no
 }) => {
   await stockCabbage(stall);
   const purchasing = new PurchasingPage(owner);
+  // A script can end the app sooner after a keystroke than the browser stores it.
+  const stored = () => expect.poll(() => storedIn(page));
   const restart = async () => {
     await page.goto('/');
     await purchasing.newPurchase();
@@ -174,10 +178,12 @@ test('a half-typed purchase outlasts the app, and one that was discarded does no
       {product: 'Cabbage', qty: '7'},
     ],
   });
+  await stored().toContain('"qty":"7"');
   await restart();
   await owner.press('Go on with it');
   await expect(purchasing.field(1, 'Gross')).toHaveValue('22');
   await purchasing.field(2, 'Unit cost').fill('2');
+  await stored().toContain('"qty":"7","unitCostCents":200');
   await restart();
   await owner.press('Go on with it');
   await purchasing.save();
@@ -187,12 +193,15 @@ test('a half-typed purchase outlasts the app, and one that was discarded does no
 
   await purchasing.newPurchase();
   await purchasing.field(1, 'Quantity').fill('5');
+  await stored().toContain('"qty":"5"');
   await owner.back();
   await owner.press('Discard');
+  await stored().not.toContain('"qty":"5"');
   await restart();
   await expect(owner.text('left unsaved')).toBeHidden();
 
   await purchasing.field(1, 'Quantity').fill('6');
+  await stored().toContain('"qty":"6"');
   await restart();
   await owner.press('Discard');
   await owner.dialog.getByRole('button', {name: 'Discard'}).click();
