@@ -11,9 +11,6 @@ beforeEach(async () => {
   phone = await stall.phoneOf(['owner']);
 });
 
-const postedTickets = async () => (await stall.get('/tickets?limit=500')).items;
-const states = () => phone.queue.map(entry => entry.sync).join();
-
 test('of two transfers of 300.00 out of 500.00, one posts and one is refused', async () => {
   await stall.post('/openings', {
     id: id(),
@@ -45,12 +42,12 @@ test('the second of five is refused: four post, and it stays with its reason unt
     await phone.do.save('ticket', stall.ticket(qty));
   }
   phone.goOnline();
-  await phone.until(() => states() === 'refused');
+  await phone.until(() => phone.syncStates === 'refused');
   await phone.restart();
   await phone.do.sendNow();
 
   expect(
-    (await postedTickets()).map(each => [each.number, each.lines[0].qty]),
+    (await stall.postedTickets()).map(each => [each.number, each.lines[0].qty]),
   ).toEqual([
     [4, '4'],
     [3, '3'],
@@ -87,7 +84,7 @@ describe('a ticket for a new customer whom the clerk may not add', () => {
       'refused',
       'pending',
     ]);
-    expect(await postedTickets()).toHaveLength(1);
+    expect(await stall.postedTickets()).toHaveLength(1);
 
     await stall.patch('', {staffAddContacts: true});
     await clerk.do.retry([customer.id]);
@@ -129,7 +126,9 @@ test('a rewritten ticket is not posted when the void before it is refused', asyn
   await clerk.do.sendNow();
 
   expect(clerk.queue.map(entry => entry.sync)).toEqual(['refused', 'pending']);
-  expect(await postedTickets()).toMatchObject([{id: old.id, status: 'paid'}]);
+  expect(await stall.postedTickets()).toMatchObject([
+    {id: old.id, status: 'paid'},
+  ]);
 });
 
 test("a payment on a consignor's opening balance waits while that opening is refused", async () => {
@@ -153,7 +152,7 @@ test("a payment on a consignor's opening balance waits while that opening is ref
   const other = await stall.post('/openings', {...opening, id: id()});
   phone.goOnline();
   await phone.do.sendNow();
-  expect(states()).toBe('refused,pending');
+  expect(phone.syncStates).toBe('refused,pending');
 
   await stall.post(`/openings/${other.id}/void`, {id: id(), reason: 'Twice'});
   await phone.do.retry([opening.id]);

@@ -11,11 +11,6 @@ beforeEach(async () => {
   phone = await stall.phoneOf(['owner']);
 });
 
-const postedTickets = async () => (await stall.get('/tickets?limit=500')).items;
-const batches = () =>
-  phone.link.calls.filter(call => call.path.endsWith('/batch'));
-const states = () => phone.queue.map(entry => entry.sync).join();
-
 test('a ticket written offline is pending and counts, and gets its number on sync', async () => {
   const ticket = stall.ticket('30');
   const shown = () => ({
@@ -46,7 +41,7 @@ test('Save tapped twice makes one record, however late the second tap', async ()
 
   expect(phone.queue).toEqual([]);
   expect(phone.tickets).toHaveLength(1);
-  expect(await postedTickets()).toHaveLength(1);
+  expect(await stall.postedTickets()).toHaveLength(1);
 });
 
 test('another ticket under a used id is refused at Save, not dropped in silence', async () => {
@@ -63,12 +58,12 @@ test('a record whose reply is lost is sent again, and never counts twice', async
   const shown = new Set();
   phone.onChange = () => shown.add(phone.balanceOf(stall.customerId));
   phone.goOnline();
-  phone.link.fate = () => (batches().length < 4 ? 'loseReply' : 'pass');
+  phone.link.fate = () => (phone.batches.length < 4 ? 'loseReply' : 'pass');
   await phone.sent();
 
   expect([...shown]).toEqual([6000]);
   expect(phone.tickets).toHaveLength(1);
-  expect(await postedTickets()).toHaveLength(1);
+  expect(await stall.postedTickets()).toHaveLength(1);
 });
 
 test.each([
@@ -84,12 +79,12 @@ test.each([
     phone.link.fate = () => fate;
     await phone.do.save('ticket', stall.ticket());
     await expect(phone.engine.openStall.sender.flush()).rejects.toThrow();
-    expect([phone.phase, states()]).toEqual(['ready', 'pending']);
+    expect([phone.phase, phone.syncStates]).toEqual(['ready', 'pending']);
 
     // No hint of a connection: the backoff alone brings it.
     phone.link.fate = () => 'pass';
     await phone.sent();
-    expect(await postedTickets()).toHaveLength(1);
+    expect(await stall.postedTickets()).toHaveLength(1);
   },
 );
 

@@ -12,7 +12,6 @@ const market = testMarket();
 describe('a clerk with a ticket waiting', () => {
   let stall: TestStall;
   let clerk;
-  const postedTickets = async () => (await stall.get('/tickets')).items;
   const token = async () => (await clerk.device.vault.read()).token;
 
   beforeEach(async () => {
@@ -32,7 +31,7 @@ describe('a clerk with a ticket waiting', () => {
     await clerk.until(
       () => clerk.phase === 'ready' && clerk.queue.length === 0,
     );
-    expect(await postedTickets()).toHaveLength(1);
+    expect(await stall.postedTickets()).toHaveLength(1);
   });
 
   test("signs out: the stall's rows go, and the next user neither sees nor sends the ticket", async () => {
@@ -46,7 +45,7 @@ describe('a clerk with a ticket waiting', () => {
     await market.signIn(clerk, stall.ownerEmail);
     await clerk.open(stall.id);
     await clerk.do.sendNow();
-    expect([clerk.tickets, await postedTickets()]).toEqual([[], []]);
+    expect([clerk.tickets, await stall.postedTickets()]).toEqual([[], []]);
 
     const ownerToken = await token();
     await clerk.do.signOut();
@@ -55,7 +54,7 @@ describe('a clerk with a ticket waiting', () => {
     );
     await market.signIn(clerk, clerk.email);
     await clerk.until(() => selectWaitingCount(clerk.state) === 0);
-    expect(await postedTickets()).toMatchObject([{createdBy: author.id}]);
+    expect(await stall.postedTickets()).toMatchObject([{createdBy: author.id}]);
   });
 
   test('switches stall, reopens there, and the ticket is sent all the same', async () => {
@@ -73,9 +72,10 @@ describe('a clerk with a ticket waiting', () => {
 
     clerk.goOnline();
     await clerk.until(() => selectWaitingCount(clerk.state) === 0);
-    expect([clerk.tickets.length, (await postedTickets()).length]).toEqual([
-      0, 1,
-    ]);
+    expect([
+      clerk.tickets.length,
+      (await stall.postedTickets()).length,
+    ]).toEqual([0, 1]);
   });
 
   test('loses a role: what it showed leaves the device, and the queue stays', async () => {

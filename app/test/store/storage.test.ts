@@ -9,10 +9,6 @@ beforeEach(async () => {
   phone = await stall.phoneOf(['owner']);
 });
 
-const postedTickets = async () => (await stall.get('/tickets?limit=500')).items;
-const batches = () =>
-  phone.link.calls.filter(call => call.path.endsWith('/batch'));
-const states = () => phone.queue.map(entry => entry.sync).join();
 const failing = name => call => {
   if (call === name) {
     throw new Error('The disk is full');
@@ -26,12 +22,12 @@ describe("when the device's storage", () => {
     await expect(phone.do.save('ticket', ticket)).rejects.toMatchObject({
       code: 'storage_failed',
     });
-    expect([phone.tickets, batches()]).toEqual([[], []]);
+    expect([phone.tickets, phone.batches]).toEqual([[], []]);
 
     phone.device.beforeStorage = () => {};
     await phone.do.save('ticket', ticket);
     await phone.sent();
-    expect(await postedTickets()).toHaveLength(1);
+    expect(await stall.postedTickets()).toHaveLength(1);
   });
 
   test('fails just as a record is posted, it counts once after a restart', async () => {
@@ -42,7 +38,7 @@ describe("when the device's storage", () => {
     await phone.sent();
     phone.goOffline();
     await phone.restart();
-    expect([states(), phone.balanceOf(stall.customerId)]).toEqual([
+    expect([phone.syncStates, phone.balanceOf(stall.customerId)]).toEqual([
       'pending',
       6000,
     ]);
@@ -68,7 +64,7 @@ describe("when the device's storage", () => {
 
       phone.device.beforeStorage = () => {};
       await phone.restart();
-      expect(states()).toBe('pending');
+      expect(phone.syncStates).toBe('pending');
     },
   );
 
@@ -91,6 +87,6 @@ describe("when the device's storage", () => {
     expect(phone.storedText).toBe(stored);
     answer();
     await started;
-    expect(states()).toBe('pending');
+    expect(phone.syncStates).toBe('pending');
   });
 });

@@ -55,6 +55,15 @@ export class Phone {
     return selectStallState(this.state).queue;
   }
 
+  /** The queue in brief, such as "refused,pending". */
+  get syncStates() {
+    return this.queue.map(entry => entry.sync).join();
+  }
+
+  get batches() {
+    return this.link.calls.filter(call => call.path.endsWith('/batch'));
+  }
+
   get waitingApprovals() {
     return selectWaitingApprovals(this.state);
   }

@@ -109,6 +109,8 @@ export function testMarket() {
         toAccountId: bankId,
       }),
 
+      postedTickets: async () => (await get('/tickets?limit=500')).items,
+
       async closeToday() {
         const {day} = await get('/settlements/preview');
         return post('/settlements', {id: id(), day, lines: []});
