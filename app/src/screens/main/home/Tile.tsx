@@ -21,7 +21,7 @@ export function Tile({icon, title, figure, notes, onPress, children}: Props) {
   const hasRoom = useWindowDimensions().width > 2 * leastTilePx + 3 * space.md;
   return (
     <View style={styles.tile}>
-      <Touchable style={styles.head} onPress={() => onPress()}>
+      <Touchable style={styles.head} onPress={onPress}>
         <View style={styles.icon}>
           <Icon name={icon} color="accent" />
         </View>

@@ -39,7 +39,7 @@ interface RowProps {
 }
 
 export const TileRow = ({name, note, figure, onPress}: RowProps) => (
-  <Touchable style={styles.row} onPress={() => onPress()}>
+  <Touchable style={styles.row} onPress={onPress}>
     <Text numberOfLines={1} style={styles.name}>
       {name}
       {note ? <Text size="small" tone="muted">{` · ${note}`}</Text> : null}
