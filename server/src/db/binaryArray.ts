@@ -60,7 +60,7 @@ export type TypeName = keyof typeof elementTypes;
 
 /**
  * An array as `array_recv` reads it, for a parameter; pg sends a Buffer in binary.
- * Parsing the same values from text took a quarter of the embedded database's time.
+ * Parsing the same values from text would take a quarter of the embedded database's time.
  */
 export function binaryArray(name: TypeName, given: unknown[]): Buffer {
   const {oid, bytes, write}: ElementType = elementTypes[name];
